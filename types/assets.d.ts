@@ -1,0 +1,30 @@
+// Metro resolves an imported asset to its numeric registry id.
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.otf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.tflite' {
+  const assetId: number;
+  export default assetId;
+}
