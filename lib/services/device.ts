@@ -28,5 +28,7 @@ export type SystemService = {
   openSettings: () => Promise<void>;
   /** Calls `listener` whenever the app returns to the foreground. Returns the unsubscribe function. */
   subscribeToForeground: (listener: () => void) => () => void;
+  /** Routes Android's back button to `listener` instead of the navigator. Returns the unsubscribe function. */
+  interceptBackButton: (listener: () => void) => () => void;
   hideSplashScreen: () => void;
 };
