@@ -1,0 +1,12 @@
+import type { captures } from '@/lib/database/schema';
+
+export type Capture = typeof captures.$inferSelect;
+
+/** A capture without the columns that derive from capturedAt. */
+export type NewCapture = Omit<Capture, 'localDate' | 'capturedTime'>;
+
+export type ImagePaths = Pick<Capture, 'imagePath' | 'thumbPath' | 'cutOutPath'>;
+
+export function getDisplayName({ customName, nameKo }: Pick<Capture, 'customName' | 'nameKo'>): string {
+  return customName ?? nameKo;
+}
