@@ -1,0 +1,41 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+/** Packages outside the preset's list that publish only ES modules. */
+const ES_MODULE_PACKAGES = ['@shopify/react-native-skia', 'd3-', 'internmap'];
+
+const [untransformedPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+
+const sharedOptions = {
+  transformIgnorePatterns: [
+    untransformedPackages.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ...otherIgnorePatterns,
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/output/'],
+};
+
+module.exports = {
+  // With a cold cache, the first test of a screen file also transforms React Native and every route.
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      testEnvironment: '<rootDir>/test/support/webAssemblyEnvironment.js',
+      transform: expoPreset.transform,
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpConsole.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/{screens,acceptance,platform}/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/setUpConsole.ts',
+        '<rootDir>/test/support/setUpScreens.ts',
+      ],
+    },
+  ],
+};
