@@ -5,7 +5,7 @@ import type { Database, SqlDatabase } from '@/lib/database/database';
  * drizzle never finalises one on expo-sqlite, and building a query costs more than running it.
  */
 export function memoizeByDatabase<Value extends object>(
-  createValue: (sql: SqlDatabase) => Value,
+  createValue: (connection: SqlDatabase) => Value,
 ): (database: Database) => Value {
   const values = new WeakMap<Database, Value>();
 

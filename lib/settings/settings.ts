@@ -24,7 +24,9 @@ const SETTINGS_ROW_ID = 1;
 
 const { id: idColumn, ...settingsColumns } = getTableColumns(settings);
 
-const prepareSettingsQuery = memoizeByDatabase((sql) => sql.select(settingsColumns).from(settings).prepare());
+const prepareSettingsQuery = memoizeByDatabase((connection) =>
+  connection.select(settingsColumns).from(settings).prepare(),
+);
 
 export function getSettings(database: Database): Settings {
   return prepareSettingsQuery(database).get() ?? DEFAULT_SETTINGS;

@@ -1,0 +1,54 @@
+import { asc, desc, eq, gt, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import type { Capture } from '@/lib/captures/capture';
+import type { Database, SqlDatabase } from '@/lib/database/database';
+import { memoizeByDatabase } from '@/lib/database/memoizeByDatabase';
+import { captures } from '@/lib/database/schema';
+
+const CAPTURE_PAGE_SIZE = 200;
+
+export const NEWEST_FIRST = [desc(captures.capturedTime), desc(captures.id)];
+
+const prepareQueries = memoizeByDatabase((connection) => ({
+  byId: connection
+    .select()
+    .from(captures)
+    .where(eq(captures.id, sql.placeholder('id')))
+    .prepare(),
+  page: connection
+    .select()
+    .from(captures)
+    .where(gt(captures.id, sql.placeholder('afterId')))
+    .orderBy(asc(captures.id))
+    .limit(CAPTURE_PAGE_SIZE)
+    .prepare(),
+}));
+
+export function getCapture(database: Database, id: string): Capture | null {
+  return prepareQueries(database).byId.get({ id }) ?? null;
+}
+
+/** Yields every capture in id order. Each page is a separate query, so the caller may await between pages. */
+export function* iterateCapturePages(database: Database): Generator<Capture[]> {
+  let afterId = '';
+  while (true) {
+    const page = prepareQueries(database).page.all({ afterId });
+    const lastCapture = page.at(-1);
+    if (!lastCapture) return;
+    yield page;
+    afterId = lastCapture.id;
+  }
+}
+
+/** Selects the capture at `index`, newest first, among those whose `groupColumn` equals `group`. */
+export function prepareCaptureAtIndexQuery(connection: SqlDatabase, groupColumn: SQLiteColumn) {
+  return connection
+    .select()
+    .from(captures)
+    .where(eq(groupColumn, sql.placeholder('group')))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1)
+    .offset(sql.placeholder('index'))
+    .prepare();
+}
