@@ -6,7 +6,11 @@ export function rejectAfterTimeout<Value>(promise: Promise<Value>, timeoutMs: nu
   });
 }
 
+export function waitForDuration(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
 /** Lets the interface update. Awaiting a resolved promise does not, because microtasks run first. */
 export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return waitForDuration(0);
 }
