@@ -68,9 +68,9 @@ export function updateAchievements(database: Database, clock: Clock): Achievemen
 
   for (const { progress: storedProgress, unlockedAt, ...achievement } of getAchievements(database)) {
     const progress = Math.min(getMetricValue(achievement, stats, longestStreak), achievement.target);
-    if (progress === storedProgress) continue;
-
     const isUnlocking = unlockedAt === null && progress === achievement.target;
+    if (progress === storedProgress && !isUnlocking) continue;
+
     if (isUnlocking) unlockedAchievements.push(achievement);
     prepareQueries(database).upsert.run({
       achievementId: achievement.id,

@@ -6,7 +6,7 @@ import type { Database, SqlDatabase } from '@/lib/database/database';
 import { memoizeByDatabase } from '@/lib/database/memoizeByDatabase';
 import { captures } from '@/lib/database/schema';
 
-const CAPTURE_PAGE_SIZE = 200;
+export const CAPTURE_PAGE_SIZE = 200;
 
 export const NEWEST_FIRST = [desc(captures.capturedTime), desc(captures.id)];
 

@@ -1,5 +1,5 @@
 import { getFileNames } from '@/lib/captures/captureImages';
-import { iterateCapturePages } from '@/lib/captures/captureQueries';
+import { CAPTURE_PAGE_SIZE, iterateCapturePages } from '@/lib/captures/captureQueries';
 import type { AppServices } from '@/lib/services/services';
 import { deleteFiles } from '@/lib/storage/deleteFiles';
 import { yieldToEventLoop } from '@/lib/utilities/timers';
@@ -14,12 +14,10 @@ export function deleteOrphanedFiles(services: ImageServices): Promise<void> {
 /** The caller holds the write lock, because a running save has files and no row yet. */
 export async function deleteUnreferencedFiles({ database, imageStore }: ImageServices): Promise<void> {
   const unreferencedNames = new Set(await imageStore.listFileNames());
-  let isFirstPage = true;
 
   for (const page of iterateCapturePages(database)) {
-    if (!isFirstPage) await yieldToEventLoop();
-    isFirstPage = false;
     for (const fileName of page.flatMap(getFileNames)) unreferencedNames.delete(fileName);
+    if (page.length === CAPTURE_PAGE_SIZE) await yieldToEventLoop();
   }
   await deleteFiles(imageStore, [...unreferencedNames]);
 }
