@@ -1,0 +1,65 @@
+import { RGBA_CHANNEL_COUNT } from '@/lib/recognition/skiaResources';
+
+export type PhotoQuality = {
+  /** The mean luma of the brightest tile, from 0 to 255. */
+  brightness: number;
+  /** The root mean square of the luma's Laplacian in the most detailed tile. */
+  detail: number;
+};
+
+/** The edge of the square sample that is measured. Blur that this hides does not affect the models either. */
+export const QUALITY_SAMPLE_EDGE = 192;
+
+/** Each tile is measured separately, so that a plain, soft or dark background does not count against its subject. */
+const TILE_EDGE = 24;
+
+const MIN_BRIGHTNESS = 30;
+const MIN_RELATIVE_DETAIL = 0.04;
+
+export function isQualitySufficient({ brightness, detail }: PhotoQuality): boolean {
+  return brightness >= MIN_BRIGHTNESS && detail / brightness >= MIN_RELATIVE_DETAIL;
+}
+
+/** `pixels` holds the RGBA bytes of a square of QUALITY_SAMPLE_EDGE. */
+export function measureQuality(pixels: Uint8Array): PhotoQuality {
+  const lumas = calculateLumas(pixels);
+  const tiles: PhotoQuality[] = [];
+  for (let top = 0; top < QUALITY_SAMPLE_EDGE; top += TILE_EDGE) {
+    for (let left = 0; left < QUALITY_SAMPLE_EDGE; left += TILE_EDGE)
+      tiles.push(measureTile(lumas, left, top));
+  }
+  return {
+    brightness: Math.max(...tiles.map(({ brightness }) => brightness)),
+    detail: Math.max(...tiles.map(({ detail }) => detail)),
+  };
+}
+
+function calculateLumas(pixels: Uint8Array): Float32Array {
+  const lumas = new Float32Array(pixels.length / RGBA_CHANNEL_COUNT);
+  for (let index = 0, offset = 0; index < lumas.length; index += 1, offset += RGBA_CHANNEL_COUNT) {
+    // The Rec. 601 weights.
+    lumas[index] =
+      0.299 * (pixels[offset] ?? 0) + 0.587 * (pixels[offset + 1] ?? 0) + 0.114 * (pixels[offset + 2] ?? 0);
+  }
+  return lumas;
+}
+
+/** Skips the tile's border pixels, whose neighbours may be outside the sample. */
+function measureTile(lumas: Float32Array, left: number, top: number): PhotoQuality {
+  let lumaSum = 0;
+  let squaredLaplacianSum = 0;
+  for (let y = top + 1; y < top + TILE_EDGE - 1; y += 1) {
+    for (let x = left + 1; x < left + TILE_EDGE - 1; x += 1) {
+      const index = y * QUALITY_SAMPLE_EDGE + x;
+      const luma = lumas[index] ?? 0;
+      const horizontalSum = (lumas[index - 1] ?? 0) + (lumas[index + 1] ?? 0);
+      const verticalSum =
+        (lumas[index - QUALITY_SAMPLE_EDGE] ?? 0) + (lumas[index + QUALITY_SAMPLE_EDGE] ?? 0);
+      const laplacian = horizontalSum + verticalSum - 4 * luma;
+      lumaSum += luma;
+      squaredLaplacianSum += laplacian * laplacian;
+    }
+  }
+  const pixelCount = (TILE_EDGE - 2) ** 2;
+  return { brightness: lumaSum / pixelCount, detail: Math.sqrt(squaredLaplacianSum / pixelCount) };
+}
