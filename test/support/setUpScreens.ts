@@ -2,8 +2,11 @@ import 'expo-router/testing-library';
 
 import { configure } from '@testing-library/react-native';
 
-// The router's testing library mocks Reanimated, and the bottom sheet does not work with that mock.
+// The router's testing library mocks Reanimated, and that mock finishes every animation at once.
 jest.dontMock('react-native-reanimated');
+
+// The real sheet waits for layout events before it opens or closes. This is the library's own mock.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
 
 // Jest has no layout. FlashList 2.0.2's own jestSetup does the same, but also mocks an export that is missing.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
