@@ -24,6 +24,7 @@ export const colors = {
   border: 'rgba(120,60,72,0.09)',
   borderStrong: '#D9C3C9',
   track: '#F3E4E6',
+  muted: '#CDBEC2',
   backdrop: 'rgba(45,31,36,0.55)',
   toast: 'rgba(45,31,36,0.94)',
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconRow } from '@/components/ui/IconRow';
+import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 
@@ -21,11 +22,7 @@ export function ChoiceItem({ isSelected, onPress, ...rowProps }: Props) {
   const trailing = isAction ? (
     <Icon name="chevron-forward" color="textSecondary" />
   ) : (
-    <Icon
-      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-      size={24}
-      color={isSelected ? 'primary' : 'borderStrong'}
-    />
+    <RadioIndicator isSelected={isSelected} />
   );
 
   return (

@@ -1,17 +1,15 @@
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ErrorText } from '@/components/ui/ErrorText';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { fontFamilies, MAX_FONT_SCALE } from '@/constants/typography';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 // maxLength and a controlled value both break Hangul composition, so callers validate on submit.
 type Props = Omit<TextInputProps, 'maxLength' | 'value' | 'style'> & { label: string; error?: string | null };
 
 export function TextField({ label, error = null, ...inputProps }: Props) {
-  useAnnouncement(error);
-
   return (
     <View style={styles.field}>
       <AppText variant="captionStrong" color="textSecondary" aria-hidden>
@@ -25,11 +23,7 @@ export function TextField({ label, error = null, ...inputProps }: Props) {
         style={[styles.input, error !== null && styles.invalidInput]}
         {...inputProps}
       />
-      {error !== null && (
-        <AppText role="alert" variant="captionStrong" color="danger">
-          {error}
-        </AppText>
-      )}
+      <ErrorText message={error} />
     </View>
   );
 }

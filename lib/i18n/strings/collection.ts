@@ -22,7 +22,6 @@ export const collectionStrings = defineStrings({
     labelSetProgress: (collectedCount: number, slotCount: number) => `${slotCount}개 중 ${collectedCount}개`,
     labelSetComplete: '완성',
     notCollected: '아직 못 찾았어요',
-    hintTitle: '어디서 찾을까요?',
   },
   en: {
     title: 'Collection book',
@@ -44,6 +43,5 @@ export const collectionStrings = defineStrings({
     labelSetProgress: (collectedCount, slotCount) => `${collectedCount} of ${slotCount}`,
     labelSetComplete: 'Complete',
     notCollected: 'Not found yet',
-    hintTitle: 'Where to look',
   },
 });

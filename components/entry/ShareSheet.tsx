@@ -1,0 +1,52 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ShareCard } from '@/components/entry/ShareCard';
+import { Button } from '@/components/ui/Button';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
+import { ErrorText } from '@/components/ui/ErrorText';
+import { radii, spacing } from '@/constants/layout';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useServices } from '@/hooks/useServices';
+import { useStrings } from '@/hooks/useStrings';
+import type { CollectionEntry } from '@/lib/collection/entryQueries';
+import { shareEntryCard } from '@/lib/entry/shareEntryCard';
+import { entryStrings } from '@/lib/i18n/strings/entry';
+
+type Props = { entry: CollectionEntry; onClose: () => void };
+
+/** Not a Dialog: iOS dismisses the system share sheet together with the Modal that presented it. */
+export function ShareSheet({ entry, onClose }: Props) {
+  const services = useServices();
+  const strings = useStrings(entryStrings);
+  const cardRef = useRef<View>(null);
+  const [error, setError] = useState<string | null>(null);
+
+  const share = useExclusiveAction(async () => {
+    setError(null);
+    const { status } = await shareEntryCard(services, cardRef);
+    if (status === 'shared') onClose();
+    else setError(strings.shareErrors[status]);
+  });
+
+  return (
+    <ChoiceSheet title={strings.shareTitle} description={strings.shareDescription} onClose={onClose}>
+      <View style={styles.preview}>
+        <ShareCard ref={cardRef} entry={entry} />
+      </View>
+      <ErrorText message={error} align="center" />
+      <Button label={strings.share} icon="share-outline" isBusy={share.isPending} onPress={share.run} />
+    </ChoiceSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    width: 280,
+    maxWidth: '100%',
+    alignSelf: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radii.panel,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { spacing } from '@/constants/layout';
+import { useStrings } from '@/hooks/useStrings';
+import { joinLabelParts } from '@/lib/i18n/entryNames';
+import { formatCount } from '@/lib/i18n/formatCount';
+import { statsStrings } from '@/lib/i18n/strings/stats';
+
+const TOTAL_KEYS = ['captureCount', 'entryCount', 'cityCount'] as const;
+
+type Props = { totals: Record<(typeof TOTAL_KEYS)[number], number> };
+
+export function StatTotals({ totals }: Props) {
+  const strings = useStrings(statsStrings);
+
+  return (
+    <View style={styles.row}>
+      {TOTAL_KEYS.map((key) => (
+        <Card
+          key={key}
+          accessible
+          aria-label={joinLabelParts(strings.totals[key], formatCount(totals[key]))}
+          style={styles.card}
+        >
+          <AppText variant="title" color="primaryDark" numberOfLines={1} adjustsFontSizeToFit>
+            {formatCount(totals[key])}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" align="center" isCompact>
+            {strings.totals[key]}
+          </AppText>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.md },
+  card: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xxs, paddingVertical: spacing.md },
+});

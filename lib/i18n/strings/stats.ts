@@ -1,0 +1,33 @@
+import { formatCount, formatEnglishCount } from '@/lib/i18n/formatCount';
+import { defineStrings } from '@/lib/i18n/language';
+
+export const statsStrings = defineStrings({
+  ko: {
+    title: '통계와 업적',
+    totals: { captureCount: '잡은 횟수', entryCount: '도감 종류', cityCount: '다녀온 도시' },
+    chartTitle: '등급별 수집',
+    capturesLegend: '횟수',
+    entriesLegend: '종류',
+    chartValues: (captureCount: number, entryCount: number) =>
+      `${formatCount(captureCount)}번, ${formatCount(entryCount)}종`,
+    emptyTitle: '첫 업적이 기다리고 있어요',
+    emptyDescription: '물건 하나만 잡으면 그래프가 자라기 시작해요',
+    achievements: '업적',
+    locked: '잠김',
+    unlockedOn: (localDate: string) => `${localDate} 달성`,
+  },
+  en: {
+    title: 'Stats & achievements',
+    totals: { captureCount: 'Captures', entryCount: 'Entries', cityCount: 'Cities' },
+    chartTitle: 'By rarity',
+    capturesLegend: 'Captures',
+    entriesLegend: 'Entries',
+    chartValues: (captureCount, entryCount) =>
+      `${formatEnglishCount(captureCount, 'capture')}, ${formatEnglishCount(entryCount, 'entry', 'entries')}`,
+    emptyTitle: 'Your first trophy awaits',
+    emptyDescription: 'Capture one thing and your chart starts to grow',
+    achievements: 'Achievements',
+    locked: 'Locked',
+    unlockedOn: (localDate) => `Unlocked ${localDate}`,
+  },
+});
