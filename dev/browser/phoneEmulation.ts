@@ -1,0 +1,51 @@
+import type { ReactNode, Ref } from 'react';
+import { Dimensions, StyleSheet, Text, type TextProps } from 'react-native';
+
+const TOP_INSET = 47;
+const BOTTOM_INSET = 34;
+
+/**
+ * react-native-safe-area-context measures the insets as the padding of a hidden element. The two
+ * pseudo-elements draw the notch and the home indicator.
+ */
+const SAFE_AREA_CSS = `
+  body > div[style*='safe-area-inset'] { padding: ${TOP_INSET}px 0 ${BOTTOM_INSET}px !important; }
+  html::before, html::after {
+    content: ''; position: fixed; z-index: 100000; left: 50%; translate: -50%; border-radius: 16px;
+  }
+  html::before { top: 10px; width: 108px; height: 30px; background: black; }
+  html::after { bottom: 8px; width: 134px; height: 5px; background: gray; }
+  * { scrollbar-width: none; }
+  input { outline: none; }
+`;
+
+export function emulateSafeArea(): void {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: SAFE_AREA_CSS }));
+}
+
+type ForwardRefComponent = { render: (props: TextProps, ref: Ref<unknown>) => ReactNode };
+
+function isForwardRefComponent(component: object): component is ForwardRefComponent {
+  return 'render' in component;
+}
+
+function scaleTextProps(props: TextProps, textScale: number): TextProps {
+  const scale =
+    props.allowFontScaling === false ? 1 : Math.min(textScale, props.maxFontSizeMultiplier ?? textScale);
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  const scaledStyle = {
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+  };
+  return { ...props, style: [props.style, scaledStyle] };
+}
+
+/** react-native-web has no font scale, so Text is wrapped to apply one the way a phone does. */
+export function emulateTextScale(textScale: number): void {
+  const textComponent: object = Text;
+  if (textScale === 1 || !isForwardRefComponent(textComponent)) return;
+
+  const { render } = textComponent;
+  textComponent.render = (props, ref) => render(scaleTextProps(props, textScale), ref);
+  Dimensions.get('window').fontScale = textScale;
+}

@@ -1,0 +1,29 @@
+import { getGlobalLiteRtPromise, loadLiteRt } from '@litertjs/core';
+import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
+import CanvasKitInit from 'canvaskit-wasm/full';
+
+import classifierAssetId from '@/assets/models/classifier.tflite';
+import segmenterAssetId from '@/assets/models/segmenter.tflite';
+import { readAsset } from '@/dev/readAsset';
+import { createLiteRtModel } from '@/dev/wasm/liteRtModel';
+import { createSkiaImageResizer } from '@/dev/wasm/skiaImageResizer';
+import { createRecognizer } from '@/lib/recognition/createRecognizer';
+import type { InferenceModel, ModelName } from '@/lib/recognition/inferenceModel';
+import type { Services } from '@/lib/services/services';
+
+export type WasmServices = Pick<Services, 'recognizer' | 'imageResizer'>;
+
+const MODEL_ASSET_IDS: Record<ModelName, number> = {
+  classifier: classifierAssetId,
+  segmenter: segmenterAssetId,
+};
+
+async function loadModel(name: ModelName): Promise<InferenceModel> {
+  await (getGlobalLiteRtPromise() ?? loadLiteRt('/wasm/litert_wasm_internal.js'));
+  return createLiteRtModel(await readAsset(MODEL_ASSET_IDS[name]));
+}
+
+export async function createWasmServices(): Promise<WasmServices> {
+  const Skia = JsiSkApi(await CanvasKitInit({ locateFile: (fileName) => `/wasm/${fileName}` }));
+  return { recognizer: createRecognizer({ Skia, loadModel }), imageResizer: createSkiaImageResizer(Skia) };
+}
