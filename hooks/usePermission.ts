@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useBaseServices } from '@/hooks/useServices';
 import type { Permission, PermissionStatus } from '@/lib/services/permissions';
 import { logError } from '@/lib/utilities/logError';
@@ -8,18 +9,19 @@ import { logError } from '@/lib/utilities/logError';
 export function usePermission(permission: Permission) {
   const { system } = useBaseServices();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
+  const [hasRequested, setHasRequested] = useState(false);
+
+  const refresh = useCallback(() => permission.getStatus().then(setStatus, logError), [permission]);
 
   useEffect(() => {
-    const readStatus = () => void permission.getStatus().then(setStatus, logError);
-    readStatus();
-    return system.subscribeToForeground(readStatus);
-  }, [permission, system]);
+    void refresh();
+    return system.subscribeToForeground(() => void refresh());
+  }, [refresh, system]);
 
-  async function request(): Promise<PermissionStatus> {
-    const nextStatus = await permission.request();
-    setStatus(nextStatus);
-    return nextStatus;
-  }
+  const { run: request } = useExclusiveAction(async () => {
+    setStatus(await permission.request());
+    setHasRequested(true);
+  });
 
-  return { status, request };
+  return { status, hasRequested, request, refresh };
 }

@@ -1,0 +1,7 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '@/components/navigation/TabBar';
+
+export default function TabLayout() {
+  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,32 @@
+import { ScrollView } from 'react-native';
+
+import { BackupReminder } from '@/components/home/BackupReminder';
+import { BannerSlot } from '@/components/home/BannerSlot';
+import { CollectionSummary } from '@/components/home/CollectionSummary';
+import { DailyTargets } from '@/components/home/DailyTargets';
+import { RecentCaptures } from '@/components/home/RecentCaptures';
+import { ExploreButton } from '@/components/navigation/ExploreButton';
+import { TabHeader } from '@/components/navigation/TabHeader';
+import { Page } from '@/components/ui/Page';
+import { usePageContentStyle } from '@/hooks/usePageContentStyle';
+import { useStrings } from '@/hooks/useStrings';
+import { commonStrings } from '@/lib/i18n/strings/common';
+
+export default function HomeScreen() {
+  const strings = useStrings(commonStrings);
+  const contentStyle = usePageContentStyle();
+
+  return (
+    <Page>
+      <TabHeader title={strings.appName} />
+      <ScrollView contentContainerStyle={contentStyle}>
+        <CollectionSummary />
+        <ExploreButton size="large" />
+        <BackupReminder />
+        <RecentCaptures />
+        <DailyTargets />
+      </ScrollView>
+      <BannerSlot />
+    </Page>
+  );
+}

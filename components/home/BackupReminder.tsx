@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconRow } from '@/components/ui/IconRow';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/layout';
+import { useQuery } from '@/hooks/useQuery';
+import { useServices } from '@/hooks/useServices';
+import { useStrings } from '@/hooks/useStrings';
+import { homeStrings } from '@/lib/i18n/strings/home';
+import { dismissBackupReminder, getBackupStatus, shouldShowBackupReminder } from '@/lib/stats/backupStatus';
+
+export function BackupReminder() {
+  const services = useServices();
+  const strings = useStrings(homeStrings);
+  const isVisible = useQuery(shouldShowBackupReminder);
+  const { newerCaptureCount } = useQuery(getBackupStatus);
+  if (!isVisible) return null;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => router.navigate('/settings')} style={styles.link}>
+        <IconRow
+          icon="archive"
+          title={strings.backupReminderTitle(newerCaptureCount)}
+          description={strings.backupReminderDescription}
+        />
+      </Touchable>
+      <IconButton
+        icon="close"
+        variant="plain"
+        label={strings.dismissBackupReminder}
+        onPress={() => dismissBackupReminder(services)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.md, padding: spacing.xs },
+  link: { flex: 1, padding: spacing.sm },
+});

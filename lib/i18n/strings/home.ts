@@ -1,0 +1,41 @@
+import { formatCount, formatEnglishCount } from '@/lib/i18n/formatCount';
+import { defineStrings } from '@/lib/i18n/language';
+
+export const homeStrings = defineStrings({
+  ko: {
+    captureCount: (count: number) => `${formatCount(count)}개`,
+    captureCountSuffix: '잡았어요',
+    entryCount: (count: number) => `도감 ${formatCount(count)}종`,
+    remainingEntryCount: (count: number) => `다음 레벨까지 ${count}종`,
+    highestLevel: '최고 레벨',
+    recentCaptures: '최근에 잡은 물건',
+    openHistory: '기록 보기',
+    emptyTitle: '첫 물건을 잡아 볼까요?',
+    emptyDescription: '이런 물건부터 찍어 보세요',
+    dailyTargets: '오늘의 찾기',
+    streak: (dayCount: number) => `${formatCount(dayCount)}일 연속`,
+    targetFound: '찾았어요',
+    targetNotFound: '아직 못 찾았어요',
+    backupReminderTitle: (count: number) => `백업하지 않은 기록 ${formatCount(count)}개`,
+    backupReminderDescription: '눌러서 백업 파일을 만들어요',
+    dismissBackupReminder: '백업 알림 닫기',
+  },
+  en: {
+    captureCount: formatCount,
+    captureCountSuffix: 'caught',
+    entryCount: (count) => formatEnglishCount(count, 'entry', 'entries'),
+    remainingEntryCount: (count) => `${count} to next level`,
+    highestLevel: 'Top level',
+    recentCaptures: 'Latest catches',
+    openHistory: 'See history',
+    emptyTitle: 'Ready for your first catch?',
+    emptyDescription: 'Start with one of these',
+    dailyTargets: "Today's finds",
+    streak: (dayCount) => `${formatCount(dayCount)}-day streak`,
+    targetFound: 'found',
+    targetNotFound: 'not found yet',
+    backupReminderTitle: (count) => `${formatEnglishCount(count, 'capture')} not backed up`,
+    backupReminderDescription: 'Tap to make a backup file',
+    dismissBackupReminder: 'Dismiss backup reminder',
+  },
+});
