@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 /** Packages outside the preset's list that publish only ES modules. */
-const ES_MODULE_PACKAGES = ['@shopify/react-native-skia', 'd3-', 'internmap'];
+const ES_MODULE_PACKAGES = ['@shopify/react-native-skia', 'd3-', 'image-dimensions', 'internmap'];
 
 const [untransformedPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 
