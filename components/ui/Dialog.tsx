@@ -7,13 +7,17 @@ import { Illustration } from '@/components/ui/Illustration';
 import { colors } from '@/constants/colors';
 import type { IllustrationName } from '@/constants/illustrationNames';
 import { PAGE_MARGIN, radii, spacing } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 type Props = {
   title: string;
   description?: string;
   illustration?: IllustrationName;
-  /** Android's back button. A tap on the backdrop does nothing, so it cannot discard typed text. */
-  onRequestClose: () => void;
+  /**
+   * Android's back button. Leave it out while the dialog cannot be closed.
+   * A tap on the backdrop does nothing, so it cannot discard typed text.
+   */
+  onRequestClose?: () => void;
   children: ReactNode;
 };
 
@@ -21,6 +25,8 @@ type Props = {
 export function Dialog({ title, description, illustration, onRequestClose, children }: Props) {
   const insets = useSafeAreaInsets();
   const insetStyle = { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + spacing.sm };
+  // The content of an open dialog can change, which a screen reader does not notice by itself.
+  useAnnouncement(title);
 
   return (
     <Modal
@@ -28,7 +34,7 @@ export function Dialog({ title, description, illustration, onRequestClose, child
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onRequestClose}
+      onRequestClose={() => onRequestClose?.()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView
