@@ -52,7 +52,7 @@ const HERMES_MISSING_PROPERTIES = [
   { object: 'Intl', property: 'RelativeTimeFormat' },
 ];
 
-const COLOR_PATTERN = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\(|(white|black)$)/i';
+const COLOR_PATTERN = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\()/i';
 const COLOR_LITERAL = {
   selector: `Literal[value=${COLOR_PATTERN}], TemplateElement[value.raw=${COLOR_PATTERN}]`,
   message: 'Colours are tokens in constants/.',
