@@ -1,8 +1,7 @@
 import { asc, desc, eq, gt, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Capture } from '@/lib/captures/capture';
-import type { Database, SqlDatabase } from '@/lib/database/database';
+import type { Database } from '@/lib/database/database';
 import { memoizeByDatabase } from '@/lib/database/memoizeByDatabase';
 import { captures } from '@/lib/database/schema';
 
@@ -39,16 +38,4 @@ export function* iterateCapturePages(database: Database): Generator<Capture[]> {
     yield page;
     afterId = lastCapture.id;
   }
-}
-
-/** Selects the capture at `index`, newest first, among those whose `groupColumn` equals `group`. */
-export function prepareCaptureAtIndexQuery(connection: SqlDatabase, groupColumn: SQLiteColumn) {
-  return connection
-    .select()
-    .from(captures)
-    .where(eq(groupColumn, sql.placeholder('group')))
-    .orderBy(...NEWEST_FIRST)
-    .limit(1)
-    .offset(sql.placeholder('index'))
-    .prepare();
 }

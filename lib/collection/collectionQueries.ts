@@ -41,11 +41,14 @@ export function getCollectionLabelIds(
   searchText: string,
 ): number[] {
   const { text, isInitialsOnly } = createSearchPattern(searchText);
-  const rows = prepareQueries(database)[sort].all({ rarity, text, isInitialsOnly: Number(isInitialsOnly) });
-  return rows.map((row) => row.labelId);
+  const parameters = { rarity, text, isInitialsOnly: Number(isInitialsOnly) };
+  // values() skips drizzle's row mapping, which takes longer than the query.
+  return prepareQueries(database)
+    [sort].values(parameters)
+    .map((row) => row[0]);
 }
 
 export function getCollectedLabelIds(database: Database): ReadonlySet<number> {
-  const rows = prepareQueries(database).unsorted.all();
-  return new Set(rows.map((row) => row.labelId));
+  const rows = prepareQueries(database).unsorted.values();
+  return new Set(rows.map((row) => row[0]));
 }

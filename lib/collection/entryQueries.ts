@@ -1,7 +1,7 @@
 import { and, count, eq, sql } from 'drizzle-orm';
 
-import type { Capture } from '@/lib/captures/capture';
-import { getCapture, prepareCaptureAtIndexQuery } from '@/lib/captures/captureQueries';
+import { createCaptureAtIndexQuery } from '@/lib/captures/captureAtIndex';
+import { getCapture } from '@/lib/captures/captureQueries';
 import type { Database } from '@/lib/database/database';
 import { memoizeByDatabase } from '@/lib/database/memoizeByDatabase';
 import { captures, entries } from '@/lib/database/schema';
@@ -28,7 +28,6 @@ const prepareQueries = memoizeByDatabase((connection) => ({
     .from(entries)
     .where(eq(entries.labelId, sql.placeholder('labelId')))
     .prepare(),
-  captureAtIndex: prepareCaptureAtIndexQuery(connection, captures.labelId),
   newerCaptureCount: connection
     .select({ captureCount: count() })
     .from(captures)
@@ -50,9 +49,7 @@ export function isEntryNew(entry: CollectionEntry, today: string): boolean {
 }
 
 /** `index` runs from 0, the newest capture, to the entry's captureCount - 1. */
-export function getEntryCapture(database: Database, labelId: number, index: number): Capture | null {
-  return prepareQueries(database).captureAtIndex.get({ group: labelId, index }) ?? null;
-}
+export const getEntryCapture = createCaptureAtIndexQuery<number>(captures.labelId);
 
 /** The inverse of getEntryCapture. Null when `captureId` is not a capture of `labelId`. */
 export function getEntryCaptureIndex(database: Database, labelId: number, captureId: string): number | null {

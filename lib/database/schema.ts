@@ -96,10 +96,14 @@ export const entries = sqliteTable(
   (table) => [index('entries_by_rarity').on(table.rarity, table.captureCount)],
 );
 
-export const days = sqliteTable('days', {
-  localDate: text('local_date').primaryKey(),
-  captureCount: integer('capture_count').notNull(),
-});
+export const days = sqliteTable(
+  'days',
+  {
+    localDate: text('local_date').primaryKey(),
+    captureCount: integer('capture_count').notNull(),
+  },
+  (table) => [index('days_by_date').on(table.localDate, table.captureCount)],
+);
 
 /** Maximal runs of consecutive days with a capture. A day number counts days since 1970-01-01. */
 export const streaks = sqliteTable(

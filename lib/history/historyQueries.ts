@@ -1,7 +1,8 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Capture } from '@/lib/captures/capture';
-import { NEWEST_FIRST, prepareCaptureAtIndexQuery } from '@/lib/captures/captureQueries';
+import { createCaptureAtIndexQuery } from '@/lib/captures/captureAtIndex';
+import { NEWEST_FIRST } from '@/lib/captures/captureQueries';
 import { type CollectionEntry, getEntry } from '@/lib/collection/entryQueries';
 import type { Database } from '@/lib/database/database';
 import { memoizeByDatabase } from '@/lib/database/memoizeByDatabase';
@@ -22,12 +23,11 @@ const prepareQueries = memoizeByDatabase((connection) => {
   const isOnDate = eq(captures.localDate, sql.placeholder('localDate'));
   return {
     days: connection
-      .select()
+      .select({ localDate: days.localDate, captureCount: days.captureCount })
       .from(days)
       .orderBy(desc(days.localDate))
       .limit(sql.placeholder('limit'))
       .prepare(),
-    captureAtIndex: prepareCaptureAtIndexQuery(connection, captures.localDate),
     newestCaptures: connection
       .select()
       .from(captures)
@@ -50,11 +50,12 @@ const prepareQueries = memoizeByDatabase((connection) => {
 
 /** Lays out the newest `dayLimit` days without reading a capture. Each visible row calls getHistoryCapture. */
 export function getHistoryItems(database: Database, dayLimit: number): HistoryItems {
-  const dayRows = prepareQueries(database).days.all({ limit: dayLimit + 1 });
+  // values() skips drizzle's row mapping, which takes longer than the query.
+  const dayRows = prepareQueries(database).days.values({ limit: dayLimit + 1 });
   const items: HistoryItem[] = [];
   const headerIndexes: number[] = [];
 
-  for (const { localDate, captureCount } of dayRows.slice(0, dayLimit)) {
+  for (const [localDate, captureCount] of dayRows.slice(0, dayLimit)) {
     headerIndexes.push(items.length);
     items.push({ type: 'day', localDate, captureCount });
     for (let index = 0; index < captureCount; index += 1) items.push({ type: 'capture', localDate, index });
@@ -62,9 +63,7 @@ export function getHistoryItems(database: Database, dayLimit: number): HistoryIt
   return { items, headerIndexes, hasMore: dayRows.length > dayLimit };
 }
 
-export function getHistoryCapture(database: Database, localDate: string, index: number): Capture | null {
-  return prepareQueries(database).captureAtIndex.get({ group: localDate, index }) ?? null;
-}
+export const getHistoryCapture = createCaptureAtIndexQuery<string>(captures.localDate);
 
 export function getRecentCaptures(database: Database): RecentCapture[] {
   const recentCaptures = prepareQueries(database).newestCaptures.all({ limit: RECENT_CAPTURE_COUNT });

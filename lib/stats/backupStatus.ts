@@ -15,31 +15,36 @@ import {
 
 export type BackupStatus = { lastBackupAt: string | null; newerCaptureCount: number };
 
-const prepareCountQuery = memoizeByDatabase((connection) =>
-  connection
-    .select({ captureCount: count() })
-    .from(captures)
-    .where(gt(captures.capturedTime, sql.placeholder('time')))
-    .prepare(),
-);
+const prepareQueries = memoizeByDatabase((connection) => {
+  const isNewer = gt(captures.capturedTime, sql.placeholder('time'));
+  return {
+    newerCount: connection.select({ captureCount: count() }).from(captures).where(isNewer).prepare(),
+    // Stops at the threshold, where a count would scan every newer capture on each render of Home.
+    captureAtThreshold: connection
+      .select({ id: captures.id })
+      .from(captures)
+      .where(isNewer)
+      .limit(1)
+      .offset(BACKUP_REMINDER_CAPTURE_COUNT - 1)
+      .prepare(),
+  };
+});
 
-/** Counts the captures that are newer than every non-null value of `timestamps`. */
-function countCapturesAfter(database: Database, timestamps: (string | null)[]): number {
-  const times = timestamps.filter((timestamp) => timestamp !== null).map(Date.parse);
-  const time = Math.max(Number.MIN_SAFE_INTEGER, ...times);
-  return prepareCountQuery(database).get({ time })?.captureCount ?? 0;
+function parseTime(timestamp: string | null): number {
+  return timestamp === null ? Number.MIN_SAFE_INTEGER : Date.parse(timestamp);
 }
 
 export function getBackupStatus(database: Database): BackupStatus {
   const { lastBackupAt } = getSettings(database);
-  return { lastBackupAt, newerCaptureCount: countCapturesAfter(database, [lastBackupAt]) };
+  const row = prepareQueries(database).newerCount.get({ time: parseTime(lastBackupAt) });
+  return { lastBackupAt, newerCaptureCount: row?.captureCount ?? 0 };
 }
 
 /** A dismissal restarts the count, so the reminder returns after BACKUP_REMINDER_CAPTURE_COUNT more. */
 export function shouldShowBackupReminder(database: Database): boolean {
   const { lastBackupAt, backupReminderDismissedAt } = getSettings(database);
-  const newerCaptureCount = countCapturesAfter(database, [lastBackupAt, backupReminderDismissedAt]);
-  return newerCaptureCount >= BACKUP_REMINDER_CAPTURE_COUNT;
+  const time = Math.max(parseTime(lastBackupAt), parseTime(backupReminderDismissedAt));
+  return prepareQueries(database).captureAtThreshold.get({ time }) !== undefined;
 }
 
 export function dismissBackupReminder(

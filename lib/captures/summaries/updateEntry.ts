@@ -1,7 +1,7 @@
 import { asc, desc, eq, sql } from 'drizzle-orm';
 
 import { NEWEST_FIRST } from '@/lib/captures/captureQueries';
-import { getEntry, getEntryCapture } from '@/lib/collection/entryQueries';
+import { getEntry } from '@/lib/collection/entryQueries';
 import { createSearchKeys } from '@/lib/collection/searchKeys';
 import type { Database } from '@/lib/database/database';
 import { memoizeByDatabase } from '@/lib/database/memoizeByDatabase';
@@ -33,6 +33,13 @@ const ENTRY_PLACEHOLDERS = {
 };
 
 const prepareQueries = memoizeByDatabase((connection) => ({
+  latestCapture: connection
+    .select()
+    .from(captures)
+    .where(eq(captures.labelId, ENTRY_PLACEHOLDERS.labelId))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1)
+    .prepare(),
   firstCapture: connection
     .select({ firstLocalDate: captures.localDate })
     .from(captures)
@@ -57,7 +64,7 @@ export function updateEntry(database: Database, labelId: number, countDelta = 0)
   const captureCount = (getEntry(database, labelId)?.captureCount ?? 0) + countDelta;
   queries.delete.run({ labelId });
 
-  const latestCapture = getEntryCapture(database, labelId, 0);
+  const latestCapture = queries.latestCapture.get({ labelId });
   if (!latestCapture) return;
 
   queries.insert.run({

@@ -41,6 +41,7 @@ CREATE TABLE `days` (
 	`capture_count` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `days_by_date` ON `days` (`local_date`,`capture_count`);--> statement-breakpoint
 CREATE TABLE `entries` (
 	`label_id` integer PRIMARY KEY NOT NULL,
 	`name_en` text NOT NULL,
