@@ -12,8 +12,9 @@ import { parseLabelId } from '@/lib/entry/parseLabelId';
 
 function EntryContent({ labelId, captureId }: { labelId: number; captureId?: string }) {
   const entry = useQuery(getEntry, labelId);
-  const [wasCollectedOnMount] = useState(entry !== null);
-  const isDeleted = wasCollectedOnMount && entry === null;
+  const [wasCollected, setWasCollected] = useState(false);
+  if (entry !== null && !wasCollected) setWasCollected(true);
+  const isDeleted = wasCollected && entry === null;
 
   useEffect(() => {
     if (isDeleted) closeScreen();

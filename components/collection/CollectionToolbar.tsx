@@ -37,7 +37,9 @@ export function CollectionToolbar({ filter }: Props) {
         />
       </View>
       <View style={styles.summaryRow}>
-        <AppText variant="bodyBold">{strings.entryCount(filter.labelIds.length)}</AppText>
+        <AppText variant="bodyBold" isCompact>
+          {strings.entryCount(filter.labelIds.length)}
+        </AppText>
         {rarity !== null && (
           <Touchable
             aria-label={strings.clearFilter(common.rarityNames[rarity])}
@@ -53,7 +55,7 @@ export function CollectionToolbar({ filter }: Props) {
           onPress={() => setOpenSheet('sort')}
           style={[styles.control, styles.sortButton]}
         >
-          <AppText variant="captionStrong" color="textSecondary">
+          <AppText variant="captionStrong" color="textSecondary" isCompact>
             {strings.sortNames[sort]}
           </AppText>
           <Icon name="chevron-down" size={14} color="textSecondary" />

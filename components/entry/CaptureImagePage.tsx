@@ -12,13 +12,13 @@ import { formatDateTime } from '@/lib/entry/formatDateTime';
 type Props = { labelId: number; index: number };
 
 export function CaptureImagePage({ labelId, index }: Props) {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const capture = useQuery(getEntryCapture, labelId, index);
   const cityName = useCityName(capture?.city ?? null);
   if (capture === null) return null;
 
   return (
-    <View style={[styles.page, { width }]}>
+    <View style={[styles.page, { width, height }]}>
       <PinchZoomView size={width - 2 * PAGE_MARGIN}>
         <CaptureImage paths={capture} isLarge />
       </PinchZoomView>
@@ -35,6 +35,6 @@ export function CaptureImagePage({ labelId, index }: Props) {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl, overflow: 'hidden' },
+  page: { alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
   caption: { paddingHorizontal: PAGE_MARGIN },
 });

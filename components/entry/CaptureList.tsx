@@ -10,7 +10,7 @@ import type { Capture } from '@/lib/captures/capture';
 import { type CollectionEntry, getEntryCapture, getEntryCaptureIndex } from '@/lib/collection/entryQueries';
 
 /** Low in the viewport, so that the header stays visible when the row is one of the first. */
-const HIGHLIGHT_VIEW_POSITION = 0.85;
+const HIGHLIGHT_VIEW_POSITION = 0.8;
 
 type CellProps = {
   entry: CollectionEntry;
@@ -50,7 +50,10 @@ export function CaptureList({ header, ...cellProps }: Props) {
   function scrollToHighlightedCapture() {
     if (highlightedCaptureId === undefined) return;
     const index = getEntryCaptureIndex(database, entry.labelId, highlightedCaptureId);
-    if (index !== null) void listRef.current?.scrollToIndex({ index, viewPosition: HIGHLIGHT_VIEW_POSITION });
+    if (index === null) return;
+    // scrollToIndex ignores the bottom padding, which would leave the last row under the home indicator.
+    if (index === entry.captureCount - 1) void listRef.current?.scrollToEnd({ animated: false });
+    else void listRef.current?.scrollToIndex({ index, viewPosition: HIGHLIGHT_VIEW_POSITION });
   }
 
   return (

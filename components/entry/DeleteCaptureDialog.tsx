@@ -10,6 +10,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import { useStrings } from '@/hooks/useStrings';
 import { type Capture, getDisplayName } from '@/lib/captures/capture';
 import { deleteCapture } from '@/lib/captures/deleteCapture';
+import { formatDateTime } from '@/lib/entry/formatDateTime';
 import { commonStrings } from '@/lib/i18n/strings/common';
 import { entryStrings } from '@/lib/i18n/strings/entry';
 
@@ -35,7 +36,9 @@ export function DeleteCaptureDialog({ capture, isLastCapture, onClose }: Props) 
       illustration="wastebasket"
       title={strings.deleteTitle}
       description={
-        isLastCapture ? strings.deleteLastDescription(getDisplayName(capture)) : strings.deleteDescription
+        isLastCapture
+          ? strings.deleteLastDescription(getDisplayName(capture))
+          : strings.deleteDescription(formatDateTime(capture.capturedAt))
       }
       onRequestClose={onClose}
     >

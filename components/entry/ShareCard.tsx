@@ -34,11 +34,13 @@ export function ShareCard({ entry, ref }: Props) {
       >
         <View style={styles.card}>
           <View style={styles.header}>
-            <Capsule size={20} />
-            <AppText variant="subtitle" color="primaryDark" style={styles.appName}>
+            <View style={styles.logo}>
+              <Capsule size={18} />
+            </View>
+            <AppText variant="bodyBold" color="primaryDark" allowFontScaling={false} style={styles.appName}>
               {common.appName}
             </AppText>
-            <AppText variant="captionBold" color="textSecondary" isCompact>
+            <AppText variant="captionBold" color="textSecondary" allowFontScaling={false}>
               {strings.entryNumber(getEntryNumber(entry.labelId))}
             </AppText>
           </View>
@@ -47,14 +49,14 @@ export function ShareCard({ entry, ref }: Props) {
             <CaptureImage paths={entry} isLarge />
           </RarityTile>
           <View style={styles.caption}>
-            <AppText variant="title" align="center">
+            <AppText variant="subtitle" align="center" allowFontScaling={false}>
               {getDisplayName(entry)}
             </AppText>
             <AppText
               variant="caption"
               color="textSecondary"
               align="center"
-              isCompact
+              allowFontScaling={false}
               style={styles.englishName}
             >
               {entry.nameEn}
@@ -77,8 +79,9 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
+  logo: { padding: 3, borderRadius: spacing.sm, backgroundColor: colors.primaryTintDark },
   appName: { flex: 1 },
-  tile: { padding: spacing.xl, overflow: 'hidden' },
+  tile: { padding: spacing.lg, overflow: 'hidden' },
   caption: { alignItems: 'center', paddingBottom: spacing.xs },
   englishName: { marginBottom: 6 },
 });

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ShareCard } from '@/components/entry/ShareCard';
 import { Button } from '@/components/ui/Button';
@@ -13,12 +13,16 @@ import type { CollectionEntry } from '@/lib/collection/entryQueries';
 import { shareEntryCard } from '@/lib/entry/shareEntryCard';
 import { entryStrings } from '@/lib/i18n/strings/entry';
 
+/** Leaves room for the Share button without scrolling. */
+const CARD_WIDTH_PER_WINDOW_HEIGHT = 0.35;
+
 type Props = { entry: CollectionEntry; onClose: () => void };
 
 /** Not a Dialog: iOS dismisses the system share sheet together with the Modal that presented it. */
 export function ShareSheet({ entry, onClose }: Props) {
   const services = useServices();
   const strings = useStrings(entryStrings);
+  const { height } = useWindowDimensions();
   const cardRef = useRef<View>(null);
   const [error, setError] = useState<string | null>(null);
 
@@ -31,7 +35,7 @@ export function ShareSheet({ entry, onClose }: Props) {
 
   return (
     <ChoiceSheet title={strings.shareTitle} description={strings.shareDescription} onClose={onClose}>
-      <View style={styles.preview}>
+      <View style={[styles.preview, { width: height * CARD_WIDTH_PER_WINDOW_HEIGHT }]}>
         <ShareCard ref={cardRef} entry={entry} />
       </View>
       <ErrorText message={error} align="center" />
@@ -42,7 +46,7 @@ export function ShareSheet({ entry, onClose }: Props) {
 
 const styles = StyleSheet.create({
   preview: {
-    width: 280,
+    minWidth: 200,
     maxWidth: '100%',
     alignSelf: 'center',
     marginBottom: spacing.sm,

@@ -33,13 +33,7 @@ export function DayHeader({ localDate, captureCount, isSticky }: Props) {
       <AppText variant="section" isCompact>
         {localDate}
       </AppText>
-      <AppText
-        variant="captionStrong"
-        color="textSecondary"
-        isCompact
-        numberOfLines={1}
-        style={styles.relativeName}
-      >
+      <AppText variant="captionStrong" color="textSecondary" isCompact style={styles.relativeName}>
         {relativeName}
       </AppText>
       <AppText variant="captionStrong" color="primaryDark" isCompact>
@@ -53,8 +47,10 @@ const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 6,
+    columnGap: 6,
     paddingHorizontal: spacing.xxs,
   },
   stickyHeader: {
@@ -64,5 +60,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  relativeName: { flex: 1 },
+  relativeName: { flexGrow: 1 },
 });

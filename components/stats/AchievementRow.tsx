@@ -55,7 +55,7 @@ export function AchievementRow({ achievement }: Props) {
         {isLocked ? (
           <ProgressBar progress={progress / target} />
         ) : (
-          <AppText variant="caption" color="success">
+          <AppText variant="caption" color="success" isCompact>
             {statusText}
           </AppText>
         )}

@@ -25,7 +25,7 @@ export function ChartBar({ value, maxValue, color }: Props) {
   return (
     <View style={styles.column}>
       <View style={styles.valueBox}>
-        <AppText variant="label" color={value > 0 ? 'text' : 'textSecondary'} align="center" isCompact>
+        <AppText variant="label" color={value > 0 ? 'text' : 'textSecondary'} align="center">
           {formatCount(value)}
         </AppText>
       </View>

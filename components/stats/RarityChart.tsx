@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ChartBar, MAX_BAR_HEIGHT } from '@/components/stats/ChartBar';
+import { HorizontalBarGroup } from '@/components/stats/HorizontalBarGroup';
+import { VerticalBarGroup } from '@/components/stats/VerticalBarGroup';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { colors, rarityColors } from '@/constants/colors';
@@ -11,7 +12,8 @@ import { joinLabelParts } from '@/lib/i18n/entryNames';
 import { commonStrings } from '@/lib/i18n/strings/common';
 import { statsStrings } from '@/lib/i18n/strings/stats';
 
-const VALUE_LABEL_HEIGHT = 24;
+/** The window width, at the default text size, that five groups of vertical bars and their labels need. */
+const MIN_VERTICAL_CHART_WIDTH = 350;
 
 type Props = { countsByRarity: Record<Rarity, { captureCount: number; entryCount: number }> };
 
@@ -30,12 +32,19 @@ function LegendItem({ label, color }: { label: string; color: string }) {
 export function RarityChart({ countsByRarity }: Props) {
   const common = useStrings(commonStrings);
   const strings = useStrings(statsStrings);
+  const { width, fontScale } = useWindowDimensions();
+  const isVertical = width / fontScale >= MIN_VERTICAL_CHART_WIDTH;
+  const BarGroup = isVertical ? VerticalBarGroup : HorizontalBarGroup;
   const maxValue = Math.max(...RARITIES.map((rarity) => countsByRarity[rarity].captureCount));
 
   function renderGroup(rarity: Rarity) {
     const { captureCount, entryCount } = countsByRarity[rarity];
     const { text, glow } = rarityColors[rarity];
     const name = common.rarityNames[rarity];
+    const bars = [
+      { value: captureCount, color: text },
+      { value: entryCount, color: glow },
+    ];
 
     return (
       <View
@@ -43,22 +52,9 @@ export function RarityChart({ countsByRarity }: Props) {
         accessible
         role="img"
         aria-label={joinLabelParts(name, strings.chartValues(captureCount, entryCount))}
-        style={styles.group}
+        style={isVertical && styles.column}
       >
-        <View style={styles.bars}>
-          <ChartBar value={captureCount} maxValue={maxValue} color={text} />
-          <ChartBar value={entryCount} maxValue={maxValue} color={glow} />
-        </View>
-        <AppText
-          variant="label"
-          align="center"
-          isCompact
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={{ color: text }}
-        >
-          {name}
-        </AppText>
+        <BarGroup name={name} nameColor={text} bars={bars} maxValue={maxValue} />
       </View>
     );
   }
@@ -72,7 +68,7 @@ export function RarityChart({ countsByRarity }: Props) {
         <LegendItem label={strings.capturesLegend} color={colors.textSecondary} />
         <LegendItem label={strings.entriesLegend} color={colors.muted} />
       </View>
-      <View style={styles.plot}>{RARITIES.map(renderGroup)}</View>
+      <View style={isVertical && styles.columns}>{RARITIES.map(renderGroup)}</View>
     </Card>
   );
 }
@@ -89,16 +85,6 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 9, height: 9, borderRadius: 3 },
-  plot: { flexDirection: 'row' },
-  // The basis is the label's width, so that a long rarity name takes room from a short one.
-  group: { flexGrow: 1, flexShrink: 1, gap: 6 },
-  bars: {
-    height: MAX_BAR_HEIGHT + VALUE_LABEL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    gap: 3,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.track,
-  },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
 });

@@ -24,7 +24,7 @@ export function StatTotals({ totals }: Props) {
           aria-label={joinLabelParts(strings.totals[key], formatCount(totals[key]))}
           style={styles.card}
         >
-          <AppText variant="title" color="primaryDark" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="title" color="primaryDark">
             {formatCount(totals[key])}
           </AppText>
           <AppText variant="caption" color="textSecondary" align="center" isCompact>
@@ -37,6 +37,12 @@ export function StatTotals({ totals }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.md },
-  card: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xxs, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.md },
+  card: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
 });

@@ -27,7 +27,7 @@ export const entryStrings = defineStrings({
     delete: '지우기',
     deleteCapture: (dateTime: string) => `${dateTime} 기록 지우기`,
     deleteTitle: '이 기록을 지울까요?',
-    deleteDescription: '사진도 함께 지워지고, 되돌릴 수 없어요.',
+    deleteDescription: (dateTime: string) => `${dateTime} 기록과 사진이 지워져요. 되돌릴 수 없어요.`,
     deleteLastDescription: (name: string) =>
       `마지막 기록이라 도감에서 ${name} 카드도 사라져요. 되돌릴 수 없어요.`,
     deleted: '기록을 지웠어요',
@@ -72,7 +72,8 @@ export const entryStrings = defineStrings({
     delete: 'Delete',
     deleteCapture: (dateTime) => `Delete capture from ${dateTime}`,
     deleteTitle: 'Delete this capture?',
-    deleteDescription: "Its photo is deleted too. This can't be undone.",
+    deleteDescription: (dateTime) =>
+      `The capture from ${dateTime} and its photo will be gone. This can't be undone.`,
     deleteLastDescription: (name) =>
       `This is your last capture of ${name}, so its card leaves your book too. This can't be undone.`,
     deleted: 'Capture deleted',

@@ -17,7 +17,7 @@ export const statsStrings = defineStrings({
     unlockedOn: (localDate: string) => `${localDate} 달성`,
   },
   en: {
-    title: 'Stats & achievements',
+    title: 'Stats',
     totals: { captureCount: 'Captures', entryCount: 'Entries', cityCount: 'Cities' },
     chartTitle: 'By rarity',
     capturesLegend: 'Captures',
