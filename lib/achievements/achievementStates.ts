@@ -9,7 +9,7 @@ import type { Clock } from '@/lib/services/device';
 import { getStats, type Stats } from '@/lib/stats/statsQueries';
 import { getLongestStreak } from '@/lib/stats/streaks';
 
-export type AchievementState = typeof achievementStates.$inferSelect;
+type AchievementState = typeof achievementStates.$inferSelect;
 
 export type AchievementWithState = Achievement & Omit<AchievementState, 'achievementId'>;
 

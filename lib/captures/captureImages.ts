@@ -4,7 +4,7 @@ import type { FileStore } from '@/lib/services/files';
 import type { Services } from '@/lib/services/services';
 import { deleteFiles } from '@/lib/storage/deleteFiles';
 
-export type NewImagePaths = { imagePath: string; thumbPath: string; cutOutPath: string | null };
+type NewImagePaths = { imagePath: string; thumbPath: string; cutOutPath: string | null };
 
 export type CaptureImages = { image: Uint8Array; cutOutImage: Uint8Array | null };
 

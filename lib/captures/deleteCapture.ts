@@ -6,7 +6,7 @@ import { runInTransaction } from '@/lib/database/database';
 import type { AppServices } from '@/lib/services/services';
 import { toWriteFailure, type WriteFailure } from '@/lib/storage/writeFailure';
 
-export type DeleteResult = { status: 'deleted' } | WriteFailure;
+type DeleteResult = { status: 'deleted' } | WriteFailure;
 
 /** Commits first and deletes the files afterwards, so that no row outlives its files. Idempotent. */
 export function deleteCapture(

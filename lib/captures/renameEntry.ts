@@ -8,7 +8,7 @@ import { captures } from '@/lib/database/schema';
 import type { AppServices } from '@/lib/services/services';
 import { toWriteFailure, type WriteFailure } from '@/lib/storage/writeFailure';
 
-export type RenameResult = { status: 'renamed' } | { status: 'invalid' } | WriteFailure;
+type RenameResult = { status: 'renamed' } | { status: 'invalid' } | WriteFailure;
 
 /** Returns the trimmed NFC name, or null when it is not 1 to MAX_CUSTOM_NAME_LENGTH code points long. */
 export function validateCustomName(text: string): string | null {

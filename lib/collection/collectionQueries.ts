@@ -45,10 +45,10 @@ export function getCollectionLabelIds(
   // values() skips drizzle's row mapping, which takes longer than the query.
   return prepareQueries(database)
     [sort].values(parameters)
-    .map((row) => row[0]);
+    .map((row) => Number(row[0]));
 }
 
 export function getCollectedLabelIds(database: Database): ReadonlySet<number> {
   const rows = prepareQueries(database).unsorted.values();
-  return new Set(rows.map((row) => row[0]));
+  return new Set(rows.map((row) => Number(row[0])));
 }

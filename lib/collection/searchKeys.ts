@@ -8,7 +8,7 @@ const VOWEL_JAMO = /[ㅏ-ㅣ]/;
 
 type EntryNames = Pick<Capture, 'nameEn' | 'nameKo' | 'customName'>;
 
-export type SearchPattern = { text: string; isInitialsOnly: boolean };
+type SearchPattern = { text: string; isInitialsOnly: boolean };
 
 function normalizeText(text: string): string {
   return text.normalize('NFC').toLowerCase().replace(IGNORED_CHARACTERS, '');

@@ -15,9 +15,9 @@ export type HistoryItem =
   | { type: 'day'; localDate: string; captureCount: number }
   | { type: 'capture'; localDate: string; index: number };
 
-export type HistoryItems = { items: HistoryItem[]; headerIndexes: number[]; hasMore: boolean };
+type HistoryItems = { items: HistoryItem[]; headerIndexes: number[]; hasMore: boolean };
 
-export type RecentCapture = { capture: Capture; entry: CollectionEntry };
+type RecentCapture = { capture: Capture; entry: CollectionEntry };
 
 const prepareQueries = memoizeByDatabase((connection) => {
   const isOnDate = eq(captures.localDate, sql.placeholder('localDate'));
@@ -55,7 +55,9 @@ export function getHistoryItems(database: Database, dayLimit: number): HistoryIt
   const items: HistoryItem[] = [];
   const headerIndexes: number[] = [];
 
-  for (const [localDate, captureCount] of dayRows.slice(0, dayLimit)) {
+  for (const row of dayRows.slice(0, dayLimit)) {
+    const localDate = String(row[0]);
+    const captureCount = Number(row[1]);
     headerIndexes.push(items.length);
     items.push({ type: 'day', localDate, captureCount });
     for (let index = 0; index < captureCount; index += 1) items.push({ type: 'capture', localDate, index });

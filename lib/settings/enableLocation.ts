@@ -3,7 +3,7 @@ import type { AppServices } from '@/lib/services/services';
 import { type SettingsResult, type SettingsServices, updateSettings } from '@/lib/settings/settings';
 import { logError } from '@/lib/utilities/logError';
 
-export type EnableLocationResult = SettingsResult | { status: 'denied'; permissionStatus: PermissionStatus };
+type EnableLocationResult = SettingsResult | { status: 'denied'; permissionStatus: PermissionStatus };
 
 /** Shows the system prompt when it can still be shown. The setting turns on only with the permission. */
 export async function enableLocation(

@@ -13,7 +13,7 @@ import {
   updateSettings,
 } from '@/lib/settings/settings';
 
-export type BackupStatus = { lastBackupAt: string | null; newerCaptureCount: number };
+type BackupStatus = { lastBackupAt: string | null; newerCaptureCount: number };
 
 const prepareQueries = memoizeByDatabase((connection) => {
   const isNewer = gt(captures.capturedTime, sql.placeholder('time'));

@@ -5,7 +5,7 @@ import type { Database } from '@/lib/database/database';
 import { memoizeByDatabase } from '@/lib/database/memoizeByDatabase';
 import { cities, entries } from '@/lib/database/schema';
 
-export type Totals = { captureCount: number; entryCount: number };
+type Totals = { captureCount: number; entryCount: number };
 
 export type Stats = Totals & { cityCount: number; byRarity: Record<Rarity, Totals> };
 

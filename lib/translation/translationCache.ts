@@ -6,7 +6,7 @@ import { translations } from '@/lib/database/schema';
 import { createTimestamp } from '@/lib/dates/timestamps';
 import type { Clock } from '@/lib/services/device';
 
-export type Translation = { nameEn: string; nameKo: string };
+type Translation = { nameEn: string; nameKo: string };
 
 const prepareQueries = memoizeByDatabase((connection) => ({
   select: connection

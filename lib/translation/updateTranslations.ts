@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { updateEntry } from '@/lib/captures/summaries/updateEntry';
-import { type Database, runInTransaction } from '@/lib/database/database';
+import { runInTransaction } from '@/lib/database/database';
 import { memoizeByDatabase } from '@/lib/database/memoizeByDatabase';
 import { captures } from '@/lib/database/schema';
 import type { AppServices } from '@/lib/services/services';
@@ -10,7 +10,7 @@ import { translateName } from '@/lib/translation/translateName';
 import { cacheTranslation } from '@/lib/translation/translationCache';
 import { logError } from '@/lib/utilities/logError';
 
-export type TranslationStatus = 'complete' | 'consentRequired' | 'failed';
+type TranslationStatus = 'complete' | 'consentRequired' | 'failed';
 
 type TranslationServices = Pick<AppServices, 'database' | 'recognizer' | 'system' | 'clock'>;
 
@@ -32,10 +32,6 @@ const prepareQueries = memoizeByDatabase((connection) => ({
     .where(and(eq(captures.labelId, sql.placeholder('labelId')), IS_UNTRANSLATED))
     .prepare(),
 }));
-
-export function hasUntranslatedCaptures(database: Database): boolean {
-  return prepareQueries(database).untranslatedLabels.all().length > 0;
-}
 
 /**
  * Downloads a missing language model on Wi-Fi or with consent, then translates the captures that still have

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { SEOUL_COORDINATES } from '@/dev/fakes/location';
 import { RARITIES } from '@/constants/game';
+import { SEOUL_COORDINATES } from '@/dev/fakes/location';
 import { getAchievements } from '@/lib/achievements/achievementStates';
 import { deleteCapture } from '@/lib/captures/deleteCapture';
 import { renameEntry } from '@/lib/captures/renameEntry';

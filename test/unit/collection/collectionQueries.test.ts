@@ -1,4 +1,3 @@
-import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { renameEntry } from '@/lib/captures/renameEntry';
 import {
   type CollectionSort,
@@ -7,10 +6,10 @@ import {
 } from '@/lib/collection/collectionQueries';
 import { getLabel } from '@/lib/labels/labels';
 import { seedCaptures } from '@/test/support/captures';
+import { MUG_LABEL_ID, PANDA_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
 const BANANA_LABEL_ID = 954;
-const PANDA_LABEL_ID = 388;
 
 let services: TestAppServices;
 

@@ -1,5 +1,5 @@
-import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import type { CaptureSeed } from '@/dev/demo/seedCaptures';
+import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { NO_IMAGE_PATHS } from '@/lib/captures/captureImages';
 import { insertCaptures } from '@/lib/captures/captureRows';
 import { deleteCapture } from '@/lib/captures/deleteCapture';

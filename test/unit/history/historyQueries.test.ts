@@ -1,4 +1,5 @@
 import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
+import { getToday } from '@/lib/dates/localDates';
 import { getLocalTime } from '@/lib/dates/timestamps';
 import {
   getHistoryCapture,
@@ -7,7 +8,6 @@ import {
   getLatestCapture,
   getRecentCaptures,
 } from '@/lib/history/historyQueries';
-import { getToday } from '@/lib/dates/localDates';
 import { getCurrentStreak, getLongestStreak } from '@/lib/stats/streaks';
 import { saveOrThrow } from '@/test/support/captureInput';
 import { seedCaptures } from '@/test/support/captures';
