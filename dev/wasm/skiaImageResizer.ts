@@ -1,7 +1,7 @@
 import { ImageFormat } from '@shopify/react-native-skia/lib/module/skia/types';
 
 import { JPEG_QUALITY } from '@/constants/images';
-import { assertImageComplete } from '@/dev/wasm/imageTruncation';
+import { assertImageComplete } from '@/lib/storage/imageTruncation';
 import { getCenterSquare, getFullBounds, limitSize } from '@/lib/recognition/bounds';
 import { decodePhoto, renderRegion } from '@/lib/recognition/decodedPhoto';
 import { type SkiaApi, withDisposal } from '@/lib/recognition/skiaResources';

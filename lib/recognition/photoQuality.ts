@@ -3,6 +3,8 @@ import { RGBA_CHANNEL_COUNT } from '@/lib/recognition/skiaResources';
 export type PhotoQuality = {
   /** The mean luma of the brightest tile, from 0 to 255. */
   brightness: number;
+  /** The standard deviation of the luma in the tile where it is highest. */
+  contrast: number;
   /** The root mean square of the luma's Laplacian in the most detailed tile. */
   detail: number;
 };
@@ -13,11 +15,17 @@ export const QUALITY_SAMPLE_EDGE = 192;
 /** Each tile is measured separately, so that a plain, soft or dark background does not count against its subject. */
 const TILE_EDGE = 24;
 
-const MIN_BRIGHTNESS = 30;
-const MIN_RELATIVE_DETAIL = 0.04;
+/** Below a tenth of full scale, sensor noise outweighs the scene. A dim room still has a brighter tile. */
+const MIN_BRIGHTNESS = 26;
 
-export function isQualitySufficient({ brightness, detail }: PhotoQuality): boolean {
-  return brightness >= MIN_BRIGHTNESS && detail / brightness >= MIN_RELATIVE_DETAIL;
+/** A wall or a covered lens has only noise, which stays below this. A white object on a white table exceeds it. */
+const MIN_CONTRAST = 5;
+
+/** Detail relative to contrast, so that exposure does not change it. A blur of 1% of the photo's edge gives 0.1. */
+const MIN_SHARPNESS = 0.14;
+
+export function isQualitySufficient({ brightness, contrast, detail }: PhotoQuality): boolean {
+  return brightness >= MIN_BRIGHTNESS && contrast >= MIN_CONTRAST && detail / contrast >= MIN_SHARPNESS;
 }
 
 /** `pixels` holds the RGBA bytes of a square of QUALITY_SAMPLE_EDGE. */
@@ -30,6 +38,7 @@ export function measureQuality(pixels: Uint8Array): PhotoQuality {
   }
   return {
     brightness: Math.max(...tiles.map(({ brightness }) => brightness)),
+    contrast: Math.max(...tiles.map(({ contrast }) => contrast)),
     detail: Math.max(...tiles.map(({ detail }) => detail)),
   };
 }
@@ -47,6 +56,7 @@ function calculateLumas(pixels: Uint8Array): Float32Array {
 /** Skips the tile's border pixels, whose neighbours may be outside the sample. */
 function measureTile(lumas: Float32Array, left: number, top: number): PhotoQuality {
   let lumaSum = 0;
+  let squaredLumaSum = 0;
   let squaredLaplacianSum = 0;
   for (let y = top + 1; y < top + TILE_EDGE - 1; y += 1) {
     for (let x = left + 1; x < left + TILE_EDGE - 1; x += 1) {
@@ -57,9 +67,15 @@ function measureTile(lumas: Float32Array, left: number, top: number): PhotoQuali
         (lumas[index - QUALITY_SAMPLE_EDGE] ?? 0) + (lumas[index + QUALITY_SAMPLE_EDGE] ?? 0);
       const laplacian = horizontalSum + verticalSum - 4 * luma;
       lumaSum += luma;
+      squaredLumaSum += luma * luma;
       squaredLaplacianSum += laplacian * laplacian;
     }
   }
   const pixelCount = (TILE_EDGE - 2) ** 2;
-  return { brightness: lumaSum / pixelCount, detail: Math.sqrt(squaredLaplacianSum / pixelCount) };
+  const brightness = lumaSum / pixelCount;
+  return {
+    brightness,
+    contrast: Math.sqrt(Math.max(0, squaredLumaSum / pixelCount - brightness ** 2)),
+    detail: Math.sqrt(squaredLaplacianSum / pixelCount),
+  };
 }

@@ -5,7 +5,7 @@ export type Recognition = { candidate: Candidate; alternatives: Candidate[]; cut
 
 export type PhotoAnalysis = { candidates: Candidate[]; cutOut: CutOut | null };
 
-type PhotoAnalyzer = Pick<Recognizer, 'cutOut' | 'classify'>;
+export type PhotoAnalyzer = Pick<Recognizer, 'cutOut' | 'classify'>;
 
 /** Resolves to null when the photo is refused. Rejects on a model error. */
 export async function recognizePhoto(

@@ -7,7 +7,7 @@ import {
 } from '@shopify/react-native-skia/lib/module/skia/types';
 
 /** The native API on a phone, and CanvasKit wrapped by JsiSkApi elsewhere. */
-export type SkiaApi = Skia;
+export type SkiaApi = Pick<Skia, 'Color' | 'Data' | 'Image' | 'Paint' | 'PathBuilder' | 'Surface'>;
 
 export type Size = { width: number; height: number };
 

@@ -15,7 +15,7 @@ export type SubjectShape = { rings: Ring[]; bounds: Bounds };
 export type Mask = { logits: number[]; region: Bounds };
 
 /** A subject probability of 0.5. */
-const SUBJECT_LOGIT_THRESHOLD = 0;
+const SUBJECT_LOGIT_THRESHOLD = -1.5;
 
 /** As a fraction of the mask. A smaller region is a speck, so the photo has no subject. */
 const MIN_SUBJECT_AREA = 0.003;

@@ -54,13 +54,14 @@ export function addConstant(graph: TfliteGraph, shape: number[], values: Float32
 export function addOperation(graph: TfliteGraph, operation: Operation): FeatureMap {
   const { operator, inputIndices, outputShape, options } = operation;
   const output = addFeatureMap(graph, outputShape);
-  graph.operators.push({
+  const table: Table = {
     [OperatorField.opcodeIndex]: { int32: OPERATOR_CODES.indexOf(operator) },
     [OperatorField.inputs]: { int32s: inputIndices },
     [OperatorField.outputs]: { int32s: [output.tensorIndex] },
     [OperatorField.builtinOptionsType]: { int8: operator.optionsType },
-    ...(options && { [OperatorField.builtinOptions]: { table: options } }),
-  });
+  };
+  if (options) table[OperatorField.builtinOptions] = { table: options };
+  graph.operators.push(table);
   return output;
 }
 

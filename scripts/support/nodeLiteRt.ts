@@ -10,8 +10,8 @@ import type { InferenceModel, ModelName } from '@/lib/recognition/inferenceModel
 const MODEL_DIRECTORY = path.resolve(__dirname, '../../assets/models');
 const INFORMATIONAL_LOG_PATTERN = /^(INFO|WARNING): /;
 
-export function getModelPath(name: ModelName): string {
-  return path.join(MODEL_DIRECTORY, `${name}.tflite`);
+export function loadBundledModel(name: ModelName): Promise<InferenceModel> {
+  return loadModelFile(path.join(MODEL_DIRECTORY, `${name}.tflite`));
 }
 
 export async function loadModelFile(modelPath: string): Promise<InferenceModel> {

@@ -1,8 +1,8 @@
 import { createRecognizer } from '@/lib/recognition/createRecognizer';
 import type { Recognizer } from '@/lib/services/recognizer';
-import { getModelPath, loadModelFile } from '@/scripts/support/nodeLiteRt';
+import { loadBundledModel } from '@/scripts/support/nodeLiteRt';
 import { loadSkia } from '@/scripts/support/nodeSkia';
 
 export async function createNodeRecognizer(): Promise<Recognizer> {
-  return createRecognizer({ Skia: await loadSkia(), loadModel: (name) => loadModelFile(getModelPath(name)) });
+  return createRecognizer({ Skia: await loadSkia(), loadModel: loadBundledModel });
 }

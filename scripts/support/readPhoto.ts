@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { assertImageComplete } from '@/dev/wasm/imageTruncation';
+import { assertImageComplete } from '@/lib/storage/imageTruncation';
 
 /** Rejects when the file is missing or truncated. */
 export async function readPhoto(photoPath: string): Promise<Uint8Array> {
