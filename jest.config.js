@@ -1,7 +1,13 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 /** Packages outside the preset's list that publish only ES modules. */
-const ES_MODULE_PACKAGES = ['@shopify/react-native-skia', 'd3-', 'image-dimensions', 'internmap'];
+const ES_MODULE_PACKAGES = [
+  '@shopify/react-native-skia',
+  'd3-',
+  'image-dimensions',
+  'internmap',
+  'memoize-one',
+];
 
 const [untransformedPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 
