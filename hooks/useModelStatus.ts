@@ -5,6 +5,7 @@ import { logError } from '@/lib/utilities/logError';
 
 export type LoadStatus = 'loading' | 'ready' | 'error';
 
+/** Loading blocks the JavaScript thread on a phone, so it waits for the camera and overlaps the preview's start. */
 export function useModelStatus(): LoadStatus {
   const { recognizer } = useServices();
   const [status, setStatus] = useState<LoadStatus>('loading');

@@ -35,14 +35,7 @@ export function useStartup() {
   useEffect(() => {
     if (startup === null) return;
     services.system.hideSplashScreen();
-    if (startup.status !== 'ready') return;
-
-    const frameId = requestAnimationFrame(() => {
-      void recoverAfterStartup(startup.services);
-      // The camera loads the models again after a failure, and shows the error there.
-      services.recognizer.loadModels().catch(logError);
-    });
-    return () => cancelAnimationFrame(frameId);
+    if (startup.status === 'ready') void recoverAfterStartup(startup.services);
   }, [services, startup]);
 
   return { startup, retryStartup: () => setRetryCount((count) => count + 1) };

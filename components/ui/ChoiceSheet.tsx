@@ -1,17 +1,12 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { colors } from '@/constants/colors';
-import { PAGE_MARGIN, radii, spacing } from '@/constants/layout';
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from '@/components/ui/sheetParts';
+import { PAGE_MARGIN, spacing } from '@/constants/layout';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/lib/i18n/strings/common';
@@ -24,19 +19,6 @@ type Props = {
   onClose: () => void;
   children?: ReactNode;
 };
-
-function SheetBackdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[props.style, styles.backdrop]}
-    />
-  );
-}
 
 /**
  * Opens on mount and slides away on unmount. It never calls dismiss(), which disables a modal that is not
@@ -64,12 +46,12 @@ export function ChoiceSheet({ title, description, closeLabel, onClose, children 
       accessible={false}
       topInset={insets.top + spacing.lg}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView
-        aria-modal
         onAccessibilityEscape={onClose}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
@@ -92,9 +74,6 @@ export function ChoiceSheet({ title, description, closeLabel, onClose, children 
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.backdrop },
-  background: { borderRadius: radii.panel, backgroundColor: colors.surface },
-  handle: { width: 40, backgroundColor: colors.borderStrong },
   content: { gap: spacing.sm, paddingHorizontal: PAGE_MARGIN },
   header: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.xs },
   close: { marginTop: spacing.sm },

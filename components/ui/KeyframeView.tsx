@@ -65,7 +65,7 @@ function createAnimationStyle({
   durationMs,
   delayMs = 0,
   iterationCount = 1,
-}: Animation): CSSAnimationProperties {
+}: Animation): CSSAnimationProperties & ViewStyle {
   const keyframeEntries = Object.entries(keyframes).map(
     ([percent, pose]) =>
       [
@@ -75,6 +75,8 @@ function createAnimationStyle({
   );
 
   return {
+    // A phone attaches the animation after the view's first frame, which would otherwise show the neutral pose.
+    ...createPoseStyle(keyframes[0]),
     animationName: Object.fromEntries(keyframeEntries),
     animationDuration: durationMs,
     animationDelay: delayMs,

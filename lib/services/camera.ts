@@ -10,7 +10,7 @@ export type CameraHandle = {
 export type CameraPreviewProps = {
   ref: Ref<CameraHandle>;
   isFlashEnabled: boolean;
-  /** Called once per mount, when takePhoto becomes usable. */
+  /** Called when takePhoto becomes usable: once per mount on iOS, and after every return to the foreground on Android. */
   onReady: () => void;
   onError: () => void;
 };
