@@ -11,6 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ChoiceItem } from '@/components/ui/ChoiceItem';
 import { IconRow } from '@/components/ui/IconRow';
 import { Page } from '@/components/ui/Page';
+import { TextButton } from '@/components/ui/TextButton';
 import { spacing } from '@/constants/layout';
 import { usePageContentStyle } from '@/hooks/usePageContentStyle';
 import { useServices } from '@/hooks/useServices';
@@ -50,14 +51,17 @@ export default function SettingsScreen() {
             isDestructive
             onPress={() => setIsResetOpen(true)}
           />
-          <ChoiceItem
-            icon="document-text"
-            title={strings.licenses}
-            onPress={() => router.navigate('/settings/licenses')}
-          />
-          <AppText variant="caption" color="textSecondary" align="center">
-            {strings.version(system.appVersion)}
-          </AppText>
+          <View style={styles.about}>
+            <AppText variant="caption" color="textSecondary">
+              {strings.version(system.appVersion)}
+            </AppText>
+            <TextButton
+              label={strings.licenses}
+              variant="captionStrong"
+              isUnderlined
+              onPress={() => router.navigate('/settings/licenses')}
+            />
+          </View>
         </View>
       </ScrollView>
       {isResetOpen && <ResetDialog onClose={() => setIsResetOpen(false)} />}
@@ -66,5 +70,12 @@ export default function SettingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.md, marginTop: spacing.md },
+  footer: { gap: spacing.xs, marginTop: spacing.md },
+  about: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
 });

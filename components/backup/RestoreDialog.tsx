@@ -4,6 +4,7 @@ import { RestoreModeSheet } from '@/components/backup/RestoreModeSheet';
 import { TaskProgress } from '@/components/backup/TaskProgress';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { TextButton } from '@/components/ui/TextButton';
 import { colors } from '@/constants/colors';
 import type { IllustrationName } from '@/constants/illustrationNames';
 import type { RestoreControls } from '@/hooks/useRestore';
@@ -63,13 +64,17 @@ export function RestoreDialog({ restore: { state, task, start, close }, onRestor
           description={strings.confirmDescription}
           onRequestClose={task.cancel}
         >
-          <Button label={strings.mergeInstead} onPress={() => state.selectMode('merge')} />
           <Button
             label={strings.confirmReplace}
             variant="danger"
             onPress={() => state.selectMode('replace')}
           />
-          <Button label={common.cancel} variant="secondary" onPress={task.cancel} />
+          <Button
+            label={strings.mergeInstead}
+            variant="secondary"
+            onPress={() => state.selectMode('merge')}
+          />
+          <TextButton label={common.cancel} onPress={task.cancel} />
         </Dialog>
       );
     case 'applying':
@@ -94,7 +99,7 @@ export function RestoreDialog({ restore: { state, task, start, close }, onRestor
         <Dialog
           illustration={FAILURE_ILLUSTRATIONS[state.reason]}
           title={failureStrings[state.reason].title}
-          description={`${failureStrings[state.reason].description} ${strings.dataUnchanged}`}
+          description={`${failureStrings[state.reason].description}\n${strings.dataUnchanged}`}
           onRequestClose={close}
         >
           <Button label={strings.chooseFile} onPress={start} />

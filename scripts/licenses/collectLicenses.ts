@@ -51,7 +51,7 @@ export function collectLicenses() {
 
   const models = [
     createNotice('Inception V3 (Google)', 'Apache-2.0', APACHE_TEXT_PATH),
-    createNotice('U²-Net (Xuebin Qin et al.), converted and shortened', 'Apache-2.0', APACHE_TEXT_PATH),
+    createNotice('U²-Net (Qin et al.), modified', 'Apache-2.0', APACHE_TEXT_PATH),
   ];
   const artwork = [
     createNotice('Pretendard', 'OFL-1.1', 'assets/licenses/pretendard.txt'),

@@ -15,7 +15,7 @@ export const backupStrings = defineStrings({
     keepAppOpen: '끝날 때까지 앱을 열어 두세요.',
     createdTitle: '백업 파일을 만들었어요',
     createdDescription: (count: number) =>
-      `기록 ${formatCount(count)}개를 담았어요. 드라이브나 컴퓨터처럼 앱 밖에 저장해야 남아요.`,
+      `기록 ${formatCount(count)}개를 담았어요.\n드라이브처럼 앱 밖에 저장해야 남아요.`,
     locationNotice: '파일에 위치가 들어 있어요',
     locationNoticeDescription: '믿을 수 있는 곳에만 보내세요',
     missingImages: (count: number) => `사진이 빠진 기록 ${formatCount(count)}개`,
@@ -25,11 +25,11 @@ export const backupStrings = defineStrings({
     failures: {
       storageFull: {
         title: '저장 공간이 부족해요',
-        description: '백업 파일을 만들지 못했어요. 기록은 그대로예요. 공간을 비우고 다시 시도해 주세요.',
+        description: '백업 파일을 만들지 못했어요.\n공간을 비우고 다시 시도해 주세요.',
       },
       failed: {
         title: '백업 파일을 만들지 못했어요',
-        description: '기록은 그대로예요. 잠시 뒤에 다시 시도해 주세요.',
+        description: '기록은 그대로예요.\n잠시 뒤에 다시 시도해 주세요.',
       },
     },
   },
@@ -37,18 +37,18 @@ export const backupStrings = defineStrings({
     backUp: 'Back up',
     restore: 'Restore',
     noCaptures: 'Nothing to back up yet',
-    noNewerCaptures: 'Nothing new since your backup',
+    noNewerCaptures: 'Nothing new to back up',
     newerCaptures: (count) => `${formatEnglishCount(count, 'capture')} not backed up`,
     noBackupFile: 'No backup file yet',
     lastBackupFile: (date) => `Last backup file ${date}`,
 
-    writingTitle: 'Creating your backup file',
+    writingTitle: 'Creating the backup',
     keepAppOpen: 'Keep the app open until it finishes.',
     createdTitle: 'Backup file created',
     createdDescription: (count) =>
       `It has ${formatEnglishCount(count, 'capture')}. To keep it, save it outside the app, such as on a drive or a computer.`,
-    locationNotice: 'The file holds your locations',
-    locationNoticeDescription: 'Send it only to places you trust',
+    locationNotice: 'It holds your locations',
+    locationNoticeDescription: 'Share it with care',
     missingImages: (count) => `${formatEnglishCount(count, 'capture')} without a picture`,
     missingImagesDescription: 'The picture is missing or damaged. Every record is in the file',
     shareAgain: 'Share the file again',
@@ -56,8 +56,7 @@ export const backupStrings = defineStrings({
     failures: {
       storageFull: {
         title: 'Not enough space',
-        description:
-          'No backup file was created, and your captures are unchanged. Free up space and try again.',
+        description: 'No backup file was created. Free up space and try again.',
       },
       failed: {
         title: "Couldn't create the backup file",

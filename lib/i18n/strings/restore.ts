@@ -24,7 +24,7 @@ export const restoreStrings = defineStrings({
         : `지금 기록 ${formatCount(localCount)}개를 지우고 백업으로 바꿔요`,
 
     confirmTitle: (count: number) => `기록 ${formatCount(count)}개가 사라져요`,
-    confirmDescription: '이 백업에 없는 기록이에요. 바꾸면 되돌릴 수 없어요. 남기려면 합치기를 고르세요.',
+    confirmDescription: '이 백업에는 없는 기록이에요.\n바꾸고 나면 되돌릴 수 없어요.',
     confirmReplace: '지우고 바꾸기',
     mergeInstead: '대신 합치기',
 
@@ -38,7 +38,7 @@ export const restoreStrings = defineStrings({
   },
   en: {
     haveBackupFile: 'I have a backup file',
-    readingTitle: 'Checking the backup file',
+    readingTitle: 'Checking the backup',
     readingDescription: 'Nothing changes until the check is done.',
 
     choiceTitle: 'How should it be restored?',
@@ -66,6 +66,6 @@ export const restoreStrings = defineStrings({
       count === 0 ? 'There was nothing new to add.' : `Restored ${formatCaptures(count)} to your book.`,
     done: 'Done',
     dataUnchanged: 'Your captures are unchanged.',
-    chooseFile: 'Choose a file again',
+    chooseFile: 'Choose a file',
   },
 });

@@ -17,8 +17,7 @@ export const restoreFailureStrings = defineStrings<Messages>({
   ko: {
     notABackup: {
       title: '쏙도감 백업 파일이 아니에요',
-      description:
-        '이름이 ssokdex-backup으로 시작하는 파일을 골라 주세요. 고친 파일은 UTF-8로 저장해야 해요.',
+      description: 'ssokdex-backup 파일을 골라 주세요.\n고친 파일은 UTF-8이어야 해요.',
     },
     newerVersion: {
       title: '더 새로운 버전에서 만든 파일이에요',
@@ -26,7 +25,7 @@ export const restoreFailureStrings = defineStrings<Messages>({
     },
     incomplete: {
       title: '파일이 중간에 끊겼어요',
-      description: '끝까지 받지 못한 것 같아요. 파일을 다시 받아 주세요.',
+      description: '끝까지 받지 못한 것 같아요.\n파일을 다시 받아 주세요.',
     },
     damagedRecord: {
       title: '파일 속 기록이 손상됐어요',
@@ -50,12 +49,12 @@ export const restoreFailureStrings = defineStrings<Messages>({
     },
     nestingTooDeep: {
       title: '파일 구조가 너무 복잡해요',
-      description: `내용이 ${MAX_NESTING_DEPTH}단계보다 깊게 겹쳐 있어요. 쏙도감에서 만든 원본 파일을 골라 주세요.`,
+      description: `내용이 ${MAX_NESTING_DEPTH}단계보다 깊게 겹쳐 있어요.\n원본 파일을 골라 주세요.`,
     },
     storageFull: { title: '저장 공간이 부족해요', description: '공간을 비운 뒤에 다시 복원해 주세요.' },
     failed: {
       title: '복원하지 못했어요',
-      description: '파일을 읽거나 저장하지 못했어요. 다시 시도해 주세요.',
+      description: '파일을 읽거나 저장하지 못했어요.\n다시 시도해 주세요.',
     },
   },
   en: {

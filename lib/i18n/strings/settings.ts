@@ -8,7 +8,7 @@ export const settingsStrings = defineStrings({
     location: '위치 기록',
     locationDescription: '잡은 곳을 함께 저장해요',
     locationRequestable: '위치 권한을 허용해야 잡은 곳을 저장할 수 있어요.',
-    locationBlocked: '위치 권한이 꺼져 있어요. 휴대폰 설정에서 쏙도감의 위치를 허용해 주세요.',
+    locationBlocked: '위치 권한이 꺼져 있어요.\n휴대폰 설정에서 위치를 허용해 주세요.',
     allowLocation: '위치 허용하기',
     cityLookup: '도시 이름 찾기',
     cityLookupDescription: '좌표를 휴대폰의 지도 서비스로 보내요',
@@ -30,8 +30,8 @@ export const settingsStrings = defineStrings({
     resetTitle: '모든 데이터를 지울까요?',
     resetDescription: (count: number): string =>
       count === 0
-        ? '업적을 지우고 설정을 처음으로 돌려요. 되돌릴 수 없어요.'
-        : `기록 ${formatCount(count)}개와 사진, 업적을 지우고 설정을 처음으로 돌려요. 되돌릴 수 없어요.`,
+        ? '업적과 설정이 처음으로 돌아가요.\n되돌릴 수 없어요.'
+        : `기록 ${formatCount(count)}개와 사진, 업적, 설정이\n모두 지워지고 되돌릴 수 없어요.`,
     backUpFirst: '먼저 백업하기',
     resetFieldLabel: `대문자로 ${RESET_WORD}을 입력하세요`,
     reset: '초기화',
@@ -50,8 +50,8 @@ export const settingsStrings = defineStrings({
     allowLocation: 'Allow location',
     cityLookup: 'Look up city names',
     cityLookupDescription: "Sends coordinates to your phone's map service",
-    analytics: 'Send usage statistics',
-    analyticsDescription: 'Never photos or locations',
+    analytics: 'Usage statistics',
+    analyticsDescription: 'Sent without photos or locations',
     saveFailures: {
       storageFull: 'Not enough space, setting not changed',
       failed: "Couldn't change the setting",
@@ -64,7 +64,7 @@ export const settingsStrings = defineStrings({
     deviceNoticeDescription: 'Back up before you uninstall the app',
 
     version: (version) => `Ssokdex version ${version}`,
-    licenses: 'Open-source licences',
+    licenses: 'Licences',
     licenseSections: { models: 'AI models', artwork: 'Fonts and artwork', libraries: 'Libraries' },
 
     resetAll: 'Reset all data',
