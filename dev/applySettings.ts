@@ -17,6 +17,8 @@ const BANNER_ADS: Record<DevSettings['banner'], BannerAd | null> = {
   throws: { ...FAKE_BANNER_AD, View: ThrowingBanner },
 };
 
+const DISK_FAULTS = { works: null, full: 'diskFull', failsToWrite: 'crash' } as const;
+
 function createCandidates({ labelId, confidence }: DevSettings): Candidate[] {
   if (confidence === 'high') return [{ labelId, confidence: 0.9 }];
   if (confidence === 'low') return [{ labelId, confidence: 0.2 }];
@@ -43,7 +45,7 @@ export function applySettings(fakes: FakeServices, settings: DevSettings): void 
   fakes.ads.bannerAd = BANNER_ADS[settings.banner];
   fakes.ads.rewardedBehavior = settings.rewardedAd;
   fakes.network.type = settings.network;
-  fakes.disk.fault = settings.disk === 'full' ? 'diskFull' : null;
+  fakes.disk.fault = DISK_FAULTS[settings.disk];
 
   // A permission changes in the system settings, so the app reads it again on returning from there.
   fakes.system.emitForeground();

@@ -35,7 +35,7 @@ export const devSettingsSchema = z.object({
   banner: z.enum(['none', 'filled', 'throws']).default('none'),
   rewardedAd: z.enum(REWARDED_AD_BEHAVIORS).default('rewards'),
   network: z.enum(NETWORK_TYPES).default('wifi'),
-  disk: z.enum(['works', 'full']).default('works'),
+  disk: z.enum(['works', 'full', 'failsToWrite']).default('works'),
   database: z.enum(['works', 'failsToOpen']).default('works'),
   isPanelButtonVisible: z.boolean().default(true),
 });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
 import { filePicker, sharing } from '@/dev/browser/fileTransfer';
+import { imageResizer } from '@/dev/browser/imageResizer';
 import { openBrowserStorage } from '@/dev/browser/storage';
-import type { WasmServices } from '@/dev/browser/wasmServices';
 import { webcam } from '@/dev/browser/webcam';
 import type { FakeServices } from '@/dev/fakes/services';
 import { clock } from '@/lib/platform/clock';
@@ -12,21 +12,23 @@ import type { Recognizer } from '@/lib/services/recognizer';
 import type { Services } from '@/lib/services/services';
 import { version } from '@/package.json';
 
-let wasmServicesPromise: Promise<WasmServices> | undefined;
+let recognizerPromise: Promise<Recognizer> | undefined;
 
 /** CanvasKit and LiteRT load on first use, so that the first screen does not wait for them. */
-function loadWasmServices(): Promise<WasmServices> {
-  wasmServicesPromise ??= import('@/dev/browser/wasmServices').then((module) => module.createWasmServices());
-  return wasmServicesPromise;
+function loadRecognizer(): Promise<Recognizer> {
+  recognizerPromise ??= import('@/dev/browser/wasmRecognizer').then((module) =>
+    module.createWasmRecognizer(),
+  );
+  return recognizerPromise;
 }
 
 const recognizer: Recognizer = {
-  loadModels: async () => (await loadWasmServices()).recognizer.loadModels(),
-  cutOut: async (photo) => (await loadWasmServices()).recognizer.cutOut(photo),
-  classify: async (photo, bounds) => (await loadWasmServices()).recognizer.classify(photo, bounds),
-  translate: async (nameEn) => (await loadWasmServices()).recognizer.translate(nameEn),
-  hasLanguageModel: async () => (await loadWasmServices()).recognizer.hasLanguageModel(),
-  downloadLanguageModel: async () => (await loadWasmServices()).recognizer.downloadLanguageModel(),
+  loadModels: async () => (await loadRecognizer()).loadModels(),
+  cutOut: async (photo) => (await loadRecognizer()).cutOut(photo),
+  classify: async (photo, bounds) => (await loadRecognizer()).classify(photo, bounds),
+  translate: async (nameEn) => (await loadRecognizer()).translate(nameEn),
+  hasLanguageModel: async () => (await loadRecognizer()).hasLanguageModel(),
+  downloadLanguageModel: async () => (await loadRecognizer()).downloadLanguageModel(),
 };
 
 export async function createBrowserServices(fakes: FakeServices): Promise<Services> {
@@ -35,10 +37,7 @@ export async function createBrowserServices(fakes: FakeServices): Promise<Servic
     ...(await openBrowserStorage(fakes)),
     flagStore,
     recognizer,
-    imageResizer: {
-      createJpeg: async (image, options) =>
-        (await loadWasmServices()).imageResizer.createJpeg(image, options),
-    },
+    imageResizer,
     viewRasterizer,
     camera: webcam,
     filePicker,

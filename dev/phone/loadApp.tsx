@@ -11,7 +11,7 @@ import { createSkiaImageResizer } from '@/dev/wasm/skiaImageResizer';
 import { createDeviceServices } from '@/lib/platform/createDeviceServices';
 import type { FileStore } from '@/lib/services/files';
 
-/** While the fake disk is full, writes go to the fake store, which rejects them as a full phone would. */
+/** While the fake disk has a fault, writes go to the fake store, which rejects them as a phone would. */
 function addDiskFault(store: FileStore, fakes: FakeServices): FileStore {
   const getTargetStore = () => (fakes.disk.fault ? fakes.imageStore : store);
   return {

@@ -6,12 +6,9 @@ import classifierAssetId from '@/assets/models/classifier.tflite';
 import segmenterAssetId from '@/assets/models/segmenter.tflite';
 import { readAsset } from '@/dev/readAsset';
 import { createLiteRtModel } from '@/dev/wasm/liteRtModel';
-import { createSkiaImageResizer } from '@/dev/wasm/skiaImageResizer';
 import { createRecognizer } from '@/lib/recognition/createRecognizer';
 import type { InferenceModel, ModelName } from '@/lib/recognition/inferenceModel';
-import type { Services } from '@/lib/services/services';
-
-export type WasmServices = Pick<Services, 'recognizer' | 'imageResizer'>;
+import type { Recognizer } from '@/lib/services/recognizer';
 
 const MODEL_ASSET_IDS: Record<ModelName, number> = {
   classifier: classifierAssetId,
@@ -23,7 +20,7 @@ async function loadModel(name: ModelName): Promise<InferenceModel> {
   return createLiteRtModel(await readAsset(MODEL_ASSET_IDS[name]));
 }
 
-export async function createWasmServices(): Promise<WasmServices> {
+export async function createWasmRecognizer(): Promise<Recognizer> {
   const Skia = JsiSkApi(await CanvasKitInit({ locateFile: (fileName) => `/wasm/${fileName}` }));
-  return { recognizer: createRecognizer({ Skia, loadModel }), imageResizer: createSkiaImageResizer(Skia) };
+  return createRecognizer({ Skia, loadModel });
 }
