@@ -1,0 +1,33 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+export type PreviewServer = { url: string; close: () => void };
+
+const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
+
+function exportPreview(): string {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
+    cwd: DEV_DIRECTORY,
+    env: { ...process.env, EXPO_OFFLINE: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  return path.join(DEV_DIRECTORY, 'dist');
+}
+
+/** Exports the preview and serves it on a free port. When PREVIEW_URL is set, that server is used instead. */
+export async function startPreviewServer(): Promise<PreviewServer> {
+  if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, close: () => {} };
+
+  console.log('Exporting the preview...');
+  const server = createServer(sirv(exportPreview(), { single: true, etag: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  const address = server.address();
+  if (typeof address !== 'object' || !address)
+    throw new Error(`server address is ${address}, expected a port`);
+  return { url: `http://127.0.0.1:${address.port}`, close: () => server.close() };
+}
