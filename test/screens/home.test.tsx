@@ -1,0 +1,114 @@
+import { act, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { getDailyTargets } from '@/lib/dailyTargets/dailyTargets';
+import { repeatSeed } from '@/test/support/captures';
+import { getButtonLabels, pressButton } from '@/test/support/interactions';
+import { renderApp } from '@/test/support/renderApp';
+import { renderWithCaptures } from '@/test/support/renderWithCaptures';
+import { createTestAppServices } from '@/test/support/services';
+
+const [FIRST_TARGET] = getDailyTargets('2027-01-10');
+
+it('suggests three first objects while the book is empty', async () => {
+  await renderWithCaptures('/', []);
+
+  for (const name of ['머그잔', '키보드', '운동화']) expect(screen.getAllByText(name)[0]).toBeOnTheScreen();
+});
+
+it('counts captures per rarity', async () => {
+  await renderWithCaptures('/', [{ labelId: 504 }, { labelId: 504 }, { labelId: 850 }]);
+
+  expect(screen.getByLabelText('Common, 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rare, 1')).toBeOnTheScreen();
+});
+
+it('shows the last three captures, newest first', async () => {
+  await renderWithCaptures(
+    '/',
+    [504, 954, 850, 770].map((labelId, index) => ({
+      labelId,
+      capturedAt: `2027-01-0${index + 1}T12:00:00.000+09:00`,
+    })),
+  );
+
+  expect(getButtonLabels(/1 capture/).map((label) => label.split(',')[0])).toEqual([
+    '운동화',
+    '곰 인형',
+    '바나나',
+  ]);
+});
+
+it('shows the level and the entries left to the next one', async () => {
+  await renderWithCaptures('/', [{ labelId: 504 }, { labelId: 954 }]);
+
+  expect(screen.getByText('Lv.1 Budding Collector')).toBeOnTheScreen();
+  expect(screen.getByText('2 entries · 1 to next level')).toBeOnTheScreen();
+});
+
+describe('daily targets', () => {
+  it('marks the target that was captured today', async () => {
+    await renderWithCaptures('/', [{ labelId: FIRST_TARGET.labelId }]);
+
+    expect(screen.getAllByLabelText(/, found$/)).toHaveLength(1);
+  });
+
+  it('starts afresh when the app returns to the foreground on the next day', async () => {
+    const { services } = await renderWithCaptures('/', [{ labelId: FIRST_TARGET.labelId }]);
+
+    services.clock.time = Date.parse('2027-01-11T00:01:00+09:00');
+    await act(async () => services.system.emitForeground());
+
+    expect(screen.getAllByLabelText(/not found yet$/)).toHaveLength(3);
+  });
+
+  it("keeps yesterday's streak until today ends", async () => {
+    await renderWithCaptures('/', [
+      { capturedAt: '2027-01-08T12:00:00.000+09:00' },
+      { capturedAt: '2027-01-09T12:00:00.000+09:00' },
+    ]);
+
+    expect(screen.getByText('2-day streak')).toBeOnTheScreen();
+  });
+});
+
+describe('the backup reminder', () => {
+  it('is absent at 19 captures', async () => {
+    await renderWithCaptures('/', repeatSeed(19));
+
+    expect(screen.queryByText(/not backed up/)).not.toBeOnTheScreen();
+  });
+
+  it('leads to Settings at 20 captures', async () => {
+    await renderWithCaptures('/', repeatSeed(20));
+
+    await pressButton(/20 captures not backed up/);
+
+    expect(screen).toHavePathname('/settings');
+  });
+
+  it('disappears when dismissed', async () => {
+    await renderWithCaptures('/', repeatSeed(20));
+
+    await pressButton('Dismiss backup reminder');
+
+    expect(screen.queryByText(/not backed up/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('the banner', () => {
+  it('is requested with a general-audience rating', async () => {
+    const { services } = await renderWithCaptures('/', []);
+
+    expect(services.ads.requests).toEqual([{ contentRating: 'general' }]);
+  });
+
+  it('shows an available ad', async () => {
+    const services = await createTestAppServices();
+    services.ads.bannerAd = { height: 50, View: () => <Text>Test banner</Text> };
+
+    await renderApp({ services });
+
+    expect(await screen.findByText('Test banner')).toBeOnTheScreen();
+  });
+});
