@@ -8,6 +8,7 @@ import {
 import { IMAGE_BACKGROUND_COLOR } from '@/constants/imageColors';
 import { getFullBounds, limitSize } from '@/lib/recognition/bounds';
 import {
+  type Pixels,
   readPixels,
   renderImage,
   type Size,
@@ -68,7 +69,7 @@ export function renderRegion(Skia: SkiaApi, photo: DecodedPhoto, region: Bounds,
   });
 }
 
-/** Returns the RGBA bytes of `region` stretched to a square of `edge` pixels. */
-export function sampleRegion(Skia: SkiaApi, photo: DecodedPhoto, region: Bounds, edge: number): Uint8Array {
+/** Returns the pixels of `region` stretched to a square of `edge` pixels. */
+export function sampleRegion(Skia: SkiaApi, photo: DecodedPhoto, region: Bounds, edge: number): Pixels {
   return withDisposal(renderRegion(Skia, photo, region, { width: edge, height: edge }), readPixels);
 }

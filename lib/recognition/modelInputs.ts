@@ -1,39 +1,45 @@
-import { RGBA_CHANNEL_COUNT } from '@/lib/recognition/skiaResources';
+import type { Pixels } from '@/lib/recognition/skiaResources';
 
 export const RGB_CHANNEL_COUNT = 3;
 
 const MAX_CHANNEL_VALUE = 255;
 
 /** ImageNet's channel statistics, which U²-Net-p was trained with. */
-const NORMALIZED_RED = createNormalizationTable(0.485, 0.229);
-const NORMALIZED_GREEN = createNormalizationTable(0.456, 0.224);
-const NORMALIZED_BLUE = createNormalizationTable(0.406, 0.225);
+const RED_STATISTICS = { mean: 0.485, deviation: 0.229 };
+const GREEN_STATISTICS = { mean: 0.456, deviation: 0.224 };
+const BLUE_STATISTICS = { mean: 0.406, deviation: 0.225 };
 
-function createNormalizationTable(mean: number, deviation: number): Float32Array {
-  return Float32Array.from(
+/** Returns normalised float32 RGB. */
+export function createSegmenterInput(pixels: Pixels): ArrayBuffer {
+  const reds = createNormalizationTable(RED_STATISTICS);
+  const greens = createNormalizationTable(GREEN_STATISTICS);
+  const blues = createNormalizationTable(BLUE_STATISTICS);
+  const input = new Float32Array(pixels.length * RGB_CHANNEL_COUNT);
+  for (let index = 0, offset = 0, pixelCount = pixels.length; index < pixelCount; index += 1) {
+    const pixel = pixels[index] ?? 0;
+    input[offset++] = reds[pixel & 0xff] ?? 0;
+    input[offset++] = greens[(pixel >> 8) & 0xff] ?? 0;
+    input[offset++] = blues[(pixel >> 16) & 0xff] ?? 0;
+  }
+  return input.buffer;
+}
+
+function createNormalizationTable({ mean, deviation }: typeof RED_STATISTICS): number[] {
+  return Array.from(
     { length: MAX_CHANNEL_VALUE + 1 },
     (_, value) => (value / MAX_CHANNEL_VALUE - mean) / deviation,
   );
 }
 
-/** Converts RGBA bytes to normalised float32 RGB. */
-export function createSegmenterInput(pixels: Uint8Array): ArrayBuffer {
-  const input = new Float32Array((pixels.length / RGBA_CHANNEL_COUNT) * RGB_CHANNEL_COUNT);
-  for (let source = 0, target = 0; source < pixels.length; source += RGBA_CHANNEL_COUNT) {
-    input[target++] = NORMALIZED_RED[pixels[source] ?? 0] ?? 0;
-    input[target++] = NORMALIZED_GREEN[pixels[source + 1] ?? 0] ?? 0;
-    input[target++] = NORMALIZED_BLUE[pixels[source + 2] ?? 0] ?? 0;
-  }
-  return input.buffer;
-}
-
-/** Converts RGBA bytes to RGB bytes. */
-export function createClassifierInput(pixels: Uint8Array): ArrayBuffer {
-  const input = new Uint8Array((pixels.length / RGBA_CHANNEL_COUNT) * RGB_CHANNEL_COUNT);
-  for (let source = 0, target = 0; source < pixels.length; source += RGBA_CHANNEL_COUNT) {
-    input[target++] = pixels[source] ?? 0;
-    input[target++] = pixels[source + 1] ?? 0;
-    input[target++] = pixels[source + 2] ?? 0;
+/** Returns uint8 RGB. */
+export function createClassifierInput(pixels: Pixels): ArrayBuffer {
+  const input = new Uint8Array(pixels.length * RGB_CHANNEL_COUNT);
+  for (let index = 0, offset = 0, pixelCount = pixels.length; index < pixelCount; index += 1) {
+    // A Uint8Array stores the low byte of each value.
+    const pixel = pixels[index] ?? 0;
+    input[offset++] = pixel;
+    input[offset++] = pixel >> 8;
+    input[offset++] = pixel >> 16;
   }
   return input.buffer;
 }

@@ -1,4 +1,4 @@
-import { RGBA_CHANNEL_COUNT } from '@/lib/recognition/skiaResources';
+import type { Pixels } from '@/lib/recognition/skiaResources';
 
 export type PhotoQuality = {
   /** The mean luma of the brightest tile, from 0 to 255. */
@@ -28,8 +28,8 @@ export function isQualitySufficient({ brightness, contrast, detail }: PhotoQuali
   return brightness >= MIN_BRIGHTNESS && contrast >= MIN_CONTRAST && detail / contrast >= MIN_SHARPNESS;
 }
 
-/** `pixels` holds the RGBA bytes of a square of QUALITY_SAMPLE_EDGE. */
-export function measureQuality(pixels: Uint8Array): PhotoQuality {
+/** `pixels` is a square of QUALITY_SAMPLE_EDGE. */
+export function measureQuality(pixels: Pixels): PhotoQuality {
   const lumas = calculateLumas(pixels);
   const tiles: PhotoQuality[] = [];
   for (let top = 0; top < QUALITY_SAMPLE_EDGE; top += TILE_EDGE) {
@@ -43,18 +43,18 @@ export function measureQuality(pixels: Uint8Array): PhotoQuality {
   };
 }
 
-function calculateLumas(pixels: Uint8Array): Float32Array {
-  const lumas = new Float32Array(pixels.length / RGBA_CHANNEL_COUNT);
-  for (let index = 0, offset = 0; index < lumas.length; index += 1, offset += RGBA_CHANNEL_COUNT) {
-    // The Rec. 601 weights.
-    lumas[index] =
-      0.299 * (pixels[offset] ?? 0) + 0.587 * (pixels[offset + 1] ?? 0) + 0.114 * (pixels[offset + 2] ?? 0);
+function calculateLumas(pixels: Pixels): Uint8Array {
+  const lumas = new Uint8Array(pixels.length);
+  for (let index = 0, pixelCount = pixels.length; index < pixelCount; index += 1) {
+    const pixel = pixels[index] ?? 0;
+    // The Rec. 601 weights, in 256ths.
+    lumas[index] = (77 * (pixel & 0xff) + 150 * ((pixel >> 8) & 0xff) + 29 * ((pixel >> 16) & 0xff)) >> 8;
   }
   return lumas;
 }
 
 /** Skips the tile's border pixels, whose neighbours may be outside the sample. */
-function measureTile(lumas: Float32Array, left: number, top: number): PhotoQuality {
+function measureTile(lumas: Uint8Array, left: number, top: number): PhotoQuality {
   let lumaSum = 0;
   let squaredLumaSum = 0;
   let squaredLaplacianSum = 0;

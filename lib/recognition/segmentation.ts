@@ -1,4 +1,4 @@
-import { getFullBounds } from '@/lib/recognition/bounds';
+import { getFullBounds, getLongEdge, getSurroundingRegion } from '@/lib/recognition/bounds';
 import { type DecodedPhoto, sampleRegion } from '@/lib/recognition/decodedPhoto';
 import type { InferenceModel } from '@/lib/recognition/inferenceModel';
 import { createSegmenterInput, RGB_CHANNEL_COUNT } from '@/lib/recognition/modelInputs';
@@ -9,12 +9,27 @@ import { yieldToEventLoop } from '@/lib/utilities/timers';
 
 export type SegmentationContext = { Skia: SkiaApi; segmenter: InferenceModel };
 
+/** A subject below this fraction of the photo's long edge spans under 38 mask cells, so its contour is coarse. */
+const SMALL_SUBJECT_FRACTION = 1 / 3;
+
+/** The second region's edge relative to a small subject's. It leaves room for parts that the first mask missed. */
+const SMALL_SUBJECT_REGION_SCALE = 1.7;
+
 /** Resolves to null when the photo has no subject. */
 export async function findSubjectShape(
   context: SegmentationContext,
   photo: DecodedPhoto,
 ): Promise<SubjectShape | null> {
-  return traceSubjectShape(await segmentRegion(context, photo, getFullBounds(photo)));
+  const shape = traceSubjectShape(await segmentRegion(context, photo, getFullBounds(photo)));
+  if (!shape || getLongEdge(shape.bounds) >= SMALL_SUBJECT_FRACTION * getLongEdge(photo)) return shape;
+
+  await yieldToEventLoop();
+  const region = getSurroundingRegion(
+    shape.bounds,
+    SMALL_SUBJECT_REGION_SCALE * getLongEdge(shape.bounds),
+    photo,
+  );
+  return traceSubjectShape(await segmentRegion(context, photo, region)) ?? shape;
 }
 
 export async function segmentRegion(

@@ -11,7 +11,11 @@ export type SkiaApi = Pick<Skia, 'Color' | 'Data' | 'Image' | 'Paint' | 'PathBui
 
 export type Size = { width: number; height: number };
 
-export const RGBA_CHANNEL_COUNT = 4;
+/**
+ * Row-major pixels, one word each: red in the low byte, then green, blue and alpha. Hermes has no JIT, and reading one
+ * word instead of three bytes shortens every pixel loop.
+ */
+export type Pixels = Int32Array;
 
 /** Skia memory is outside the JavaScript heap, and CanvasKit never collects it. `callback` must be synchronous. */
 export function withDisposal<Resource extends { dispose: () => void }, Result>(
@@ -38,8 +42,7 @@ export function renderImage(Skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) 
   });
 }
 
-/** Returns row-major RGBA bytes. */
-export function readPixels(image: SkImage): Uint8Array {
+export function readPixels(image: SkImage): Pixels {
   const size = { width: image.width(), height: image.height() };
   const pixels = image.readPixels(0, 0, {
     ...size,
@@ -47,5 +50,5 @@ export function readPixels(image: SkImage): Uint8Array {
     alphaType: AlphaType.Unpremul,
   });
   if (!(pixels instanceof Uint8Array)) throw new Error(`cannot read the ${size.width}x${size.height} image`);
-  return pixels;
+  return new Int32Array(pixels.buffer, pixels.byteOffset, size.width * size.height);
 }
