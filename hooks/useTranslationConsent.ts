@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useAttemptController } from '@/hooks/useAttempt';
 import { useServices } from '@/hooks/useServices';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useStrings } from '@/hooks/useStrings';
 import { translationStrings } from '@/lib/i18n/strings/translation';
-import { updateTranslations } from '@/lib/translation/updateTranslations';
+import { type TranslationStatus, updateTranslations } from '@/lib/translation/updateTranslations';
 import { logError } from '@/lib/utilities/logError';
 
 /** Downloads the language model on Wi-Fi. Otherwise `isConsentRequired` is true until `grantConsent`. */
@@ -16,19 +16,24 @@ export function useTranslationConsent() {
   const { translateCandidates } = useAttemptController();
   const [isConsentRequired, setIsConsentRequired] = useState(false);
 
-  async function translate(hasConsent: boolean) {
-    const status = await updateTranslations(services, { hasConsent });
-    setIsConsentRequired(status === 'consentRequired');
-    if (status === 'complete') await translateCandidates();
-    if (status === 'failed' && hasConsent) showToast(strings.downloadFailed);
-  }
+  const translateNames = useCallback(
+    async (hasConsent: boolean): Promise<TranslationStatus> => {
+      const status = await updateTranslations(services, { hasConsent });
+      if (status === 'complete') await translateCandidates();
+      return status;
+    },
+    [services, translateCandidates],
+  );
 
-  const translateWithoutConsent = useEffectEvent(() => translate(false).catch(logError));
-  useEffect(() => void translateWithoutConsent(), []);
+  useEffect(() => {
+    translateNames(false).then((status) => setIsConsentRequired(status === 'consentRequired'), logError);
+  }, [translateNames]);
 
   function grantConsent() {
     setIsConsentRequired(false);
-    translate(true).catch(logError);
+    translateNames(true).then((status) => {
+      if (status === 'failed') showToast(strings.downloadFailed);
+    }, logError);
   }
 
   return { isConsentRequired, grantConsent };
