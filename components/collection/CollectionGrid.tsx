@@ -38,6 +38,7 @@ function FilteredGrid() {
       ListHeaderComponent={<CollectionToolbar filter={filter} />}
       ListEmptyComponent={<NoResults onShowAll={filter.clearFilters} />}
       keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
       contentContainerStyle={styles.content}
     />
   );

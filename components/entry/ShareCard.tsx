@@ -37,7 +37,7 @@ export function ShareCard({ entry, ref }: Props) {
             <View style={styles.logo}>
               <Capsule size={18} />
             </View>
-            <AppText variant="bodyBold" color="primaryDark" allowFontScaling={false} style={styles.appName}>
+            <AppText variant="subtitle" color="primaryDark" allowFontScaling={false} style={styles.appName}>
               {common.appName}
             </AppText>
             <AppText variant="captionBold" color="textSecondary" allowFontScaling={false}>

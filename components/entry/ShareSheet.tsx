@@ -46,7 +46,7 @@ export function ShareSheet({ entry, onClose }: Props) {
 
 const styles = StyleSheet.create({
   preview: {
-    minWidth: 200,
+    minWidth: 212,
     maxWidth: '100%',
     alignSelf: 'center',
     marginBottom: spacing.sm,

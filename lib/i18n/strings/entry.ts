@@ -48,7 +48,7 @@ export const entryStrings = defineStrings({
     uncollectedDescription: ({ nameKo }: EntryNames) =>
       `${josa(nameKo, '을/를')} 찾아서 찍으면 이 자리에 담겨요`,
     invalidTitle: '도감에 없는 번호예요',
-    invalidDescription: '주소가 잘못된 것 같아요. 도감에서 다시 찾아보세요',
+    invalidDescription: '도감에서 다시 찾아보세요',
     openCollection: '도감 열기',
   },
   en: {

@@ -8,7 +8,7 @@ export const historyStrings = defineStrings({
     yesterday: '어제',
     captureCount: (count: number) => `${formatCount(count)}개`,
     emptyTitle: '아직 기록이 없어요',
-    emptyDescription: '물건을 잡으면 언제 어디서 만났는지 날짜별로 쌓여요',
+    emptyDescription: '잡은 물건이 날짜별로 차곡차곡 쌓여요',
   },
   en: {
     title: 'History',

@@ -10,8 +10,8 @@ export const statsStrings = defineStrings({
     entriesLegend: '종류',
     chartValues: (captureCount: number, entryCount: number) =>
       `${formatCount(captureCount)}번, ${formatCount(entryCount)}종`,
-    emptyTitle: '첫 업적이 기다리고 있어요',
-    emptyDescription: '물건 하나만 잡으면 그래프가 자라기 시작해요',
+    emptyTitle: '무엇부터 잡아 볼까요?',
+    emptyDescription: '하나만 잡아도 그래프가 자라요',
     achievements: '업적',
     locked: '잠김',
     unlockedOn: (localDate: string) => `${localDate} 달성`,
@@ -24,7 +24,7 @@ export const statsStrings = defineStrings({
     entriesLegend: 'Entries',
     chartValues: (captureCount, entryCount) =>
       `${formatEnglishCount(captureCount, 'capture')}, ${formatEnglishCount(entryCount, 'entry', 'entries')}`,
-    emptyTitle: 'Your first trophy awaits',
+    emptyTitle: 'What will you catch?',
     emptyDescription: 'Capture one thing and your chart starts to grow',
     achievements: 'Achievements',
     locked: 'Locked',

@@ -1,0 +1,8 @@
+/** 머그잔, coffee mug: Common. */
+export { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
+
+/** 곰 인형, teddy bear: Rare. */
+export const TEDDY_BEAR_LABEL_ID = 850;
+
+/** 판다, giant panda: Legendary. */
+export const PANDA_LABEL_ID = 388;
