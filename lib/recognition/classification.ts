@@ -1,5 +1,5 @@
 import { getCenterSquare, getLongEdge, getSurroundingRegion } from '@/lib/recognition/bounds';
-import { parseClassifierOutput, rankCandidates } from '@/lib/recognition/candidates';
+import { averageLogits, parseClassifierOutput, rankCandidates } from '@/lib/recognition/candidates';
 import { type DecodedPhoto, sampleRegion } from '@/lib/recognition/decodedPhoto';
 import type { InferenceModel } from '@/lib/recognition/inferenceModel';
 import { createClassifierInput } from '@/lib/recognition/modelInputs';
@@ -14,6 +14,13 @@ export const CLASSIFIER_INPUT_EDGE = 299;
 /** The crop's edge relative to the subject's long edge. The model was trained on objects with some context. */
 const SUBJECT_CROP_SCALE = 1.35;
 
+/** The second crop's edge relative to the photo's short edge. It does not depend on the mask, which may be wrong. */
+const CENTER_CROP_FRACTION = 0.85;
+
+/** A second crop costs a second run, and seldom changes a result that is at least this confident. */
+const SINGLE_CROP_MIN_CONFIDENCE = 0.8;
+
+/** Classifies the subject, and averages that with the photo's centre when the result is uncertain. */
 export async function classifyPhoto(
   context: ClassificationContext,
   photo: DecodedPhoto,
@@ -22,7 +29,12 @@ export async function classifyPhoto(
   const region = subjectBounds
     ? getSurroundingRegion(subjectBounds, SUBJECT_CROP_SCALE * getLongEdge(subjectBounds), photo)
     : getCenterSquare(photo);
-  return rankCandidates(await classifyRegion(context, photo, region));
+  const logits = await classifyRegion(context, photo, region);
+  const candidates = rankCandidates(logits);
+  if (candidates.some(({ confidence }) => confidence >= SINGLE_CROP_MIN_CONFIDENCE)) return candidates;
+
+  const centerLogits = await classifyRegion(context, photo, getCenterSquare(photo, CENTER_CROP_FRACTION));
+  return rankCandidates(averageLogits(logits, centerLogits));
 }
 
 /** Resolves to logits indexed by labelId. */
