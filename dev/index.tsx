@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
-import { Platform } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 
 // import() keeps each platform's packages out of the other's bundle. A conditional require does not.
 const PlatformApp = lazy(async () => {
@@ -12,7 +12,7 @@ const PlatformApp = lazy(async () => {
 
 function DevEntry() {
   return (
-    <Suspense>
+    <Suspense fallback={<ActivityIndicator size="large" style={StyleSheet.absoluteFill} />}>
       <PlatformApp />
     </Suspense>
   );

@@ -5,9 +5,10 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** CHROMIUM_PATH, else the first match on PATH. With neither, Playwright uses a browser that it installed. */
 export function findChromium(): string | undefined {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const { CHROMIUM_PATH, PATH }: NodeJS.Dict<string> = process.env;
+  const directories = PATH?.split(path.delimiter) ?? [];
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
-  return process.env.CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));
+  return CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));
 }

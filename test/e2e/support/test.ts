@@ -8,7 +8,7 @@ type Fixtures = { devSettings: Partial<DevSettings>; pageChecks: void };
 export const test = baseTest.extend<Fixtures>({
   devSettings: [{}, { option: true }],
 
-  baseURL: ({}, provide) => provide(process.env.PREVIEW_URL),
+  baseURL: process.env.PREVIEW_URL,
 
   storageState: ({ baseURL, devSettings }, provide) =>
     provide({
