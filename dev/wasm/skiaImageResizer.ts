@@ -1,11 +1,11 @@
 import { ImageFormat } from '@shopify/react-native-skia/lib/module/skia/types';
 
 import { JPEG_QUALITY } from '@/constants/images';
-import { assertImageComplete } from '@/lib/storage/imageTruncation';
 import { getCenterSquare, getFullBounds, limitSize } from '@/lib/recognition/bounds';
 import { decodePhoto, renderRegion } from '@/lib/recognition/decodedPhoto';
 import { type SkiaApi, withDisposal } from '@/lib/recognition/skiaResources';
 import type { ImageResizer } from '@/lib/services/images';
+import { assertImageComplete } from '@/lib/storage/imageTruncation';
 
 const SKIA_JPEG_QUALITY = Math.round(JPEG_QUALITY * 100);
 

@@ -22,12 +22,13 @@ export async function loadModelFile(modelPath: string): Promise<InferenceModel> 
 /** LiteRT.js loads only in a page or a web worker, so Node is given the globals that a worker has. */
 async function loadLiteRtAsWorker(): Promise<void> {
   const requireModule = createRequire(__filename);
+  const importModuleFactory: (scriptPath: string) => unknown = requireModule;
   const wasmDirectory = path.resolve(requireModule.resolve('@litertjs/core'), '../../wasm');
   Object.assign(globalThis, {
     self: globalThis,
     Module: { printErr: printRuntimeError },
     importScripts: (scriptPath: string) =>
-      Object.assign(globalThis, { ModuleFactory: requireModule(scriptPath) }),
+      Object.assign(globalThis, { ModuleFactory: importModuleFactory(scriptPath) }),
   });
 
   // loadLiteRt always warns that Node has no WebGPU, and has no option to skip that probe.
