@@ -37,6 +37,7 @@ export function useRestore() {
   /** Shows `getState` until the user selects a mode. Resolves to null when they cancel. */
   function askForMode(signal: AbortSignal, getState: (selectMode: SelectMode) => RestoreState) {
     return new Promise<RestoreMode | null>((resolve) => {
+      if (signal.aborted) return resolve(null);
       signal.addEventListener('abort', () => resolve(null));
       setState(getState(resolve));
     });

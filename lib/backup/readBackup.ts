@@ -12,7 +12,7 @@ import type { Task } from '@/lib/backup/task';
 import type { PickedFile } from '@/lib/services/files';
 
 /** Small enough that Hermes parses and validates a chunk of records within a time slice. */
-const CHUNK_BYTE_LENGTH = 16 * 1024;
+const CHUNK_BYTE_LENGTH = 8 * 1024;
 
 export type BackupImage = { section: ImageSection; captureId: string; bytes: Uint8Array };
 

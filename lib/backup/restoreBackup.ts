@@ -74,7 +74,7 @@ async function stageAndApply(
   const backup = await stageBackup(services, file, task);
   const localIds = await readLocalCaptureIds(services.database, task);
 
-  const mode = options.signal.aborted ? null : await options.chooseMode(createPreview(backup, localIds));
+  const mode = await options.chooseMode(createPreview(backup, localIds));
   if (mode === null) return { status: 'cancelled' };
 
   const restoredCaptureCount = applyBackup(services, backup, mode, localIds);
