@@ -9,31 +9,34 @@ const ES_MODULE_PACKAGES = [
   'memoize-one',
 ];
 
-const [untransformedPackages, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+const BABEL_TRANSFORM = expoPreset.transform['\\.[jt]sx?$'];
 
-const sharedOptions = {
-  transformIgnorePatterns: [
-    untransformedPackages.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
-    ...otherIgnorePatterns,
-  ],
-  modulePathIgnorePatterns: ['<rootDir>/output/'],
-};
+function createSharedOptions(transformedPackages) {
+  const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+  return {
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${transformedPackages.join('|')}|`),
+      ...otherPatterns,
+    ],
+    modulePathIgnorePatterns: ['<rootDir>/output/'],
+  };
+}
 
 module.exports = {
   // With a cold cache, the first test of a screen file also transforms React Native and every route.
   testTimeout: 180_000,
   projects: [
     {
-      ...sharedOptions,
+      ...createSharedOptions([...ES_MODULE_PACKAGES, '@litertjs']),
       displayName: 'unit',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       testEnvironment: '<rootDir>/test/support/webAssemblyEnvironment.js',
-      transform: expoPreset.transform,
+      transform: { ...expoPreset.transform, '\\.mjs$': BABEL_TRANSFORM },
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpConsole.ts'],
     },
     {
-      ...sharedOptions,
+      ...createSharedOptions(ES_MODULE_PACKAGES),
       displayName: 'screens',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/{screens,acceptance,platform}/**/*.test.{ts,tsx}'],
