@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { Button, StyleSheet, View } from 'react-native';
 
-import { getDemoIllustration } from '@/dev/demo/demoLabels';
+import { getDemoIllustration } from '@/dev/demo/demoIllustration';
 import type { FakeCamera } from '@/dev/fakes/camera';
 import { readAsset } from '@/dev/readAsset';
 import catPhoto from '@/dev/samples/cat.jpg';

@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import { AppRoot } from '@/components/AppRoot';
 import { createBrowserServices } from '@/dev/browser/createBrowserServices';
 import { DesktopPage, isDesktopWindow } from '@/dev/browser/DesktopPage';
-import { emulateSafeArea, emulateTextScale } from '@/dev/browser/phoneEmulation';
+import { addPhoneStyles, emulateTextScale } from '@/dev/browser/phoneEmulation';
 import { createDevServices } from '@/dev/createDevServices';
 import { loadPendingCollection } from '@/dev/demo/loadCollection';
 import { createFakeServices } from '@/dev/fakes/services';
@@ -17,7 +17,7 @@ export async function loadApp(): Promise<ComponentType> {
   window.addEventListener('storage', () => void loadDevSettings().catch(logError));
   if (isDesktopWindow()) return DesktopPage;
 
-  emulateSafeArea();
+  addPhoneStyles();
   emulateTextScale(devSettings.getValue().textScale);
 
   const fakes = createFakeServices();

@@ -1,4 +1,4 @@
-import { DEMO_LABELS } from '@/dev/demo/demoLabels';
+import { DEMO_LABEL_ILLUSTRATIONS } from '@/dev/demo/demoLabels';
 import type { CaptureSeed } from '@/dev/demo/seedCaptures';
 import type { CollectionName } from '@/dev/settings';
 import { formatTimestamp } from '@/lib/dates/timestamps';
@@ -13,10 +13,10 @@ const LARGE_CAPTURE_COUNT = 10_000;
 
 const LOCATIONS = [
   { lat: 37.5665, lng: 126.978, city: '서울특별시' },
-  { lat: 37.2636, lng: 127.0286, city: '수원시' },
+  { lat: 37.4563, lng: 126.7052, city: '인천광역시' },
   { lat: 35.1796, lng: 129.0756, city: '부산광역시' },
   { lat: null, lng: null, city: null },
-  { lat: 33.4996, lng: 126.5312, city: '제주시' },
+  { lat: 36.3504, lng: 127.3845, city: '대전광역시' },
 ];
 
 /** The longest English name, the longest Korean name, a 30-character name, a centre crop and a missing image. */
@@ -29,7 +29,7 @@ const EDGE_CASE_SEEDS: DemoSeed[] = [
 ];
 
 function createLargeSeeds(): DemoSeed[] {
-  const demoLabelIds = [...DEMO_LABELS.keys()];
+  const demoLabelIds = [...DEMO_LABEL_ILLUSTRATIONS.keys()];
   return Array.from({ length: LARGE_CAPTURE_COUNT }, (_, index) => ({
     labelId: demoLabelIds[index] ?? index % LABEL_COUNT,
   }));
@@ -54,7 +54,9 @@ export function createCollectionSeeds(name: CollectionName, clock: Clock): DemoS
     case 'empty':
       return [];
     case 'demo': {
-      const seeds = [...DEMO_LABELS.keys(), ...REPEATED_LABEL_IDS].map((labelId) => ({ labelId }));
+      const seeds = [...DEMO_LABEL_ILLUSTRATIONS.keys(), ...REPEATED_LABEL_IDS].map((labelId) => ({
+        labelId,
+      }));
       return addTimeAndLocation(seeds, clock, 227);
     }
     case 'large':

@@ -1,7 +1,7 @@
-import { type IllustrationName, ILLUSTRATIONS } from '@/constants/illustrations';
+import type { IllustrationName } from '@/constants/illustrationNames';
 
 /** The labels of the demo collection, newest first, each with the illustration that serves as its cut-out. */
-export const DEMO_LABELS = new Map<number, IllustrationName>([
+export const DEMO_LABEL_ILLUSTRATIONS = new Map<number, IllustrationName>([
   [850, 'teddyBear'],
   [504, 'mug'],
   [954, 'banana'],
@@ -31,7 +31,3 @@ export const DEMO_LABELS = new Map<number, IllustrationName>([
   [418, 'pen'],
   [920, 'trafficLight'],
 ]);
-
-export function getDemoIllustration(labelId: number): number {
-  return ILLUSTRATIONS[DEMO_LABELS.get(labelId) ?? 'gift'];
-}

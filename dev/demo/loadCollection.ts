@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { THUMBNAIL_MAX_EDGE } from '@/constants/images';
 import { createCollectionSeeds, type DemoSeed } from '@/dev/demo/collections';
-import { getDemoIllustration } from '@/dev/demo/demoLabels';
+import { getDemoIllustration } from '@/dev/demo/demoIllustration';
 import { seedCaptures } from '@/dev/demo/seedCaptures';
 import { readAsset } from '@/dev/readAsset';
 import { devSettings, updateDevSettings } from '@/dev/settingsStore';

@@ -18,7 +18,8 @@ export type DriverOptions = { page: Page; variant: Variant; directory: string; s
 
 type Role = Parameters<Page['getByRole']>[0];
 
-const START_TIME = '2027-01-10T15:00:00+09:00';
+export const START_DATE = '2027-01-10';
+
 const ACTION_TIMEOUT_MS = 60_000;
 /** Long enough for a sheet to open and for images to fade in. */
 const SETTLE_DELAY_MS = 700;
@@ -34,7 +35,7 @@ export async function openPhonePage(browser: Browser, baseURL: string, variant: 
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.on('weberror', (webError) => reportFailure(`${variant.name}: ${webError.error().stack}`));
-  await context.clock.install({ time: START_TIME });
+  await context.clock.install({ time: `${START_DATE}T15:00:00+09:00` });
   return context.newPage();
 }
 
@@ -97,11 +98,16 @@ export class Driver {
     await this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 
-  /** Waits for `expectedText` and for the screen to settle. */
+  /** Waits for `expectedText` and for the screen to settle. Finite CSS animations skip to their end. */
   async saveScreenshot(stateName?: string, expectedText?: string): Promise<void> {
     if (expectedText) await this.waitForText(expectedText);
     await this.page.waitForTimeout(SETTLE_DELAY_MS);
-    await this.saveFrame(stateName, 'disabled');
+    await this.page.evaluate(() => {
+      for (const animation of document.getAnimations()) {
+        if (animation.effect?.getTiming().iterations !== Infinity) animation.finish();
+      }
+    });
+    await this.saveFrame(stateName);
   }
 
   /** Stops the page's time, presses the button, and steps timers and CSS animations together. */
@@ -112,7 +118,7 @@ export class Driver {
 
     for (let elapsedMs = 0; elapsedMs <= durationMs; elapsedMs += FRAME_INTERVAL_MS) {
       await this.advanceAnimations(0);
-      await this.saveFrame(`${String(elapsedMs).padStart(4, '0')}ms`, 'allow');
+      await this.saveFrame(`${String(elapsedMs).padStart(4, '0')}ms`);
       await this.advanceAnimations(FRAME_INTERVAL_MS);
       await this.page.clock.runFor(FRAME_INTERVAL_MS);
     }
@@ -129,10 +135,10 @@ export class Driver {
     }, durationMs);
   }
 
-  private async saveFrame(stateName: string | undefined, animations: 'allow' | 'disabled'): Promise<void> {
+  private async saveFrame(stateName: string | undefined): Promise<void> {
     const fileName = stateName ? `${this.sceneName}-${stateName}.png` : `${this.sceneName}.png`;
     const screenshotPath = path.join(this.options.directory, fileName);
-    await this.page.screenshot({ path: screenshotPath, animations });
+    await this.page.screenshot({ path: screenshotPath });
     this.options.screenshotPaths.push(screenshotPath);
   }
 }

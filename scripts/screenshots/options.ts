@@ -8,10 +8,18 @@ import type { Scene } from '@/scripts/screenshots/scene';
 import { BOOK_SCENES } from '@/scripts/screenshots/scenes/book';
 import { CAMERA_SCENES } from '@/scripts/screenshots/scenes/camera';
 import { CAPTURE_SCENES } from '@/scripts/screenshots/scenes/capture';
+import { REWARD_SCENES } from '@/scripts/screenshots/scenes/rewards';
 import { SETTINGS_SCENES } from '@/scripts/screenshots/scenes/settings';
 import { START_SCENES } from '@/scripts/screenshots/scenes/start';
 
-const SCENES = [...START_SCENES, ...CAMERA_SCENES, ...CAPTURE_SCENES, ...BOOK_SCENES, ...SETTINGS_SCENES];
+const SCENES = [
+  ...START_SCENES,
+  ...CAMERA_SCENES,
+  ...CAPTURE_SCENES,
+  ...REWARD_SCENES,
+  ...BOOK_SCENES,
+  ...SETTINGS_SCENES,
+];
 
 const sizeSchema = z.string().regex(/^\d+x\d+$/, 'expected WIDTHxHEIGHT');
 

@@ -1,4 +1,5 @@
 import type { Language } from '@/lib/i18n/language';
+import { announcementStrings } from '@/lib/i18n/strings/announcements';
 import { backupStrings } from '@/lib/i18n/strings/backup';
 import { cameraStrings } from '@/lib/i18n/strings/camera';
 import { captureStrings } from '@/lib/i18n/strings/capture';
@@ -14,6 +15,7 @@ import { translationStrings } from '@/lib/i18n/strings/translation';
 
 export function getStrings(language: Language) {
   return {
+    announcements: announcementStrings[language],
     backup: backupStrings[language],
     camera: cameraStrings[language],
     capture: captureStrings[language],
