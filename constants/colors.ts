@@ -25,7 +25,7 @@ export const colors = {
   borderStrong: '#D9C3C9',
   track: '#F3E4E6',
   muted: '#CDBEC2',
-  backdrop: 'rgba(45,31,36,0.55)',
+  backdrop: 'rgba(23,15,26,0.55)',
   toast: 'rgba(45,31,36,0.94)',
 
   camera: '#0E0B0C',

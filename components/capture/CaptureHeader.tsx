@@ -42,7 +42,7 @@ export function CaptureHeader({ attempt, titleRowHeight }: Props) {
         variant={hasTitleRow ? 'display' : 'subtitle'}
         color="white"
         align="center"
-        style={isLegendary && { color: rarityColors[rarity].glow }}
+        style={isLegendary && { color: rarityColors[rarity].tint }}
       >
         {isLegendary ? strings.caughtLegendary : strings.caught}
       </AppText>

@@ -98,7 +98,7 @@ describe('errors', () => {
     const services = await createTestAppServices();
     services.recognizer.behavior = 'loadError';
     await renderApp({ services, initialUrl: '/camera' });
-    await screen.findByText("Couldn't wake up the AI");
+    await screen.findByText('The AI did not wake up');
     services.recognizer.behavior = 'works';
 
     await pressButton('Try again');
@@ -110,7 +110,7 @@ describe('errors', () => {
     const services = await createTestAppServices();
     services.camera.behavior = 'mountError';
     await renderApp({ services, initialUrl: '/camera' });
-    await screen.findByText("Couldn't start the camera");
+    await screen.findByText('The camera did not start');
     services.camera.behavior = 'works';
 
     await pressButton('Try again');

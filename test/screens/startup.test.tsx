@@ -21,7 +21,7 @@ it('shows the error screen and deletes no file when the database cannot be opene
   await renderApp({ services });
   await jest.advanceTimersByTimeAsync(1000);
 
-  expect(screen.getByText("Couldn't open your book")).toBeOnTheScreen();
+  expect(screen.getByText('Your book did not open')).toBeOnTheScreen();
   expect(await services.imageStore.listFileNames()).toEqual(['capture.jpg']);
 });
 

@@ -8,7 +8,7 @@ import { spacing } from '@/constants/layout';
 const DETAILS_DELAY_MS = 150;
 const ACTIONS_DELAY_MS = 300;
 
-type Props = { details: ReactNode; children?: ReactNode };
+type Props = { details: ReactNode; children: ReactNode };
 
 /** `details` rise in beneath the object, and the actions in `children` at the bottom of the screen. */
 export function PanelLayout({ details, children }: Props) {

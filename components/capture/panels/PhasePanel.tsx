@@ -4,7 +4,6 @@ import { ReadyPanel } from '@/components/capture/panels/ReadyPanel';
 import { SaveFailedPanel } from '@/components/capture/panels/SaveFailedPanel';
 import { WobblePanel } from '@/components/capture/panels/WobblePanel';
 import type { CaptureAttempt } from '@/lib/attempt/captureAttempt';
-import { MAX_WOBBLE_COUNT } from '@/lib/attempt/captureOutcome';
 
 type Props = { attempt: CaptureAttempt };
 
@@ -15,9 +14,8 @@ export function PhasePanel({ attempt }: Props) {
     case 'ready':
       return <ReadyPanel attempt={attempt} />;
     case 'throwing':
-      return <WobblePanel litDotCount={phase.startedWobbleCount} isLocked={false} />;
     case 'locking':
-      return <WobblePanel litDotCount={MAX_WOBBLE_COUNT} isLocked />;
+      return <WobblePanel candidate={attempt.selectedCandidate} phase={phase} />;
     case 'caught':
       return <CaughtPanel candidate={attempt.selectedCandidate} phase={phase} />;
     case 'saveFailed':

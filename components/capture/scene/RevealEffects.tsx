@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Confetti } from '@/components/capture/scene/Confetti';
+import { Flash } from '@/components/capture/scene/Flash';
 import { Particles } from '@/components/capture/scene/Particles';
-import { RadialGlow } from '@/components/capture/scene/RadialGlow';
 import { REVEAL_INTENSITY } from '@/components/capture/scene/revealIntensity';
 import { createPopAnimation } from '@/components/ui/animations';
 import { AppText } from '@/components/ui/AppText';
@@ -14,10 +14,6 @@ import { radii, spacing } from '@/constants/layout';
 import { useStrings } from '@/hooks/useStrings';
 import { commonStrings } from '@/lib/i18n/strings/common';
 
-const FLASH: Animation = {
-  durationMs: 650,
-  keyframes: { 0: { easing: 'decelerate' }, 100: { scale: 1.5, opacity: 0 } },
-};
 const STAMP: Animation = {
   durationMs: 380,
   delayMs: 500,
@@ -38,9 +34,7 @@ export function RevealEffects({ rarity, size, isNewEntry }: Props) {
 
   return (
     <>
-      <KeyframeView animation={FLASH} style={StyleSheet.absoluteFill}>
-        <RadialGlow color={tint} diameter={size * (isLegendary ? 6 : 1.8)} opacity={1} />
-      </KeyframeView>
+      <Flash color={tint} diameter={size * (isLegendary ? 6 : 1.8)} />
       <Particles particleCount={REVEAL_INTENSITY[rarity].particleCount} color={glow} size={size} />
       {isLegendary && <Confetti />}
       <KeyframeView animation={createPopAnimation(300)} style={styles.leftOrnament}>
@@ -51,7 +45,7 @@ export function RevealEffects({ rarity, size, isNewEntry }: Props) {
       </KeyframeView>
       {isNewEntry && (
         <KeyframeView animation={STAMP} style={styles.stamp}>
-          <AppText variant="section" color="white" isCompact>
+          <AppText variant="section" color="white" isCompact numberOfLines={1}>
             {strings.newBadge}
           </AppText>
         </KeyframeView>
@@ -66,8 +60,9 @@ const styles = StyleSheet.create({
   stamp: {
     position: 'absolute',
     top: '2%',
-    right: -spacing.lg,
-    paddingHorizontal: spacing.md,
+    left: '82%',
+    width: 72,
+    alignItems: 'center',
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 2,

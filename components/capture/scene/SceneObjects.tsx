@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AttemptImage } from '@/components/capture/AttemptImage';
+import { EscapeEffects } from '@/components/capture/scene/EscapeEffects';
 import { LockEffect } from '@/components/capture/scene/LockEffect';
 import { RadialGlow } from '@/components/capture/scene/RadialGlow';
 import { Rays } from '@/components/capture/scene/Rays';
 import { RevealEffects } from '@/components/capture/scene/RevealEffects';
 import { getSceneAnimations } from '@/components/capture/scene/sceneAnimations';
 import { SceneCapsule } from '@/components/capture/scene/SceneCapsule';
-import { createFloatAnimation, createPopAnimation } from '@/components/ui/animations';
-import { Illustration } from '@/components/ui/Illustration';
+import { createFloatAnimation } from '@/components/ui/animations';
 import { KeyframeView } from '@/components/ui/KeyframeView';
 import { rarityColors } from '@/constants/colors';
 import type { CaptureAttempt } from '@/lib/attempt/captureAttempt';
@@ -34,16 +34,11 @@ export function SceneObjects({ attempt, size }: Props) {
       </KeyframeView>
       <SceneCapsule attempt={attempt} animations={animations} sceneSize={size} />
       {phase.name === 'caught' && <RevealEffects rarity={rarity} size={size} isNewEntry={phase.isNewEntry} />}
-      {phase.name === 'escaped' && (
-        <KeyframeView animation={createPopAnimation(350)} style={styles.dash}>
-          <Illustration name="dash" size={size * 0.25} />
-        </KeyframeView>
-      )}
+      {phase.name === 'escaped' && <EscapeEffects size={size} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   scene: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  dash: { position: 'absolute', left: '-4%', top: '58%' },
 });

@@ -56,7 +56,7 @@ export const captureStrings = defineStrings({
     locking: 'Click!',
     entryNumber: (entryNumber) => `Entry No.${entryNumber}`,
     caught: 'Pop! Caught it',
-    caughtLegendary: 'A Legendary catch!',
+    caughtLegendary: 'Legendary!',
     caughtAnnouncement: ({ nameEn }) => `You caught ${nameEn}`,
     exploreAgain: 'Explore again',
     viewInCollection: 'View in collection',

@@ -21,7 +21,7 @@ export const onboardingStrings = defineStrings({
     cameraNoticeDescription: 'Your photos never leave this phone',
     allowCamera: 'Allow camera and start',
     continueWithoutCamera: 'Look around without the camera',
-    locationTitle: 'Where did you find it?',
+    locationTitle: 'Where was it?',
     locationTagline: 'Save the place with each catch\nand collect cities too',
     locationNoticeTitle: 'Location is optional',
     locationNoticeDescription:

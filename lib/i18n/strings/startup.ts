@@ -12,7 +12,7 @@ export const startupStrings = defineStrings({
     openHome: '홈으로',
   },
   en: {
-    databaseErrorTitle: "Couldn't open your book",
+    databaseErrorTitle: 'Your book did not open',
     databaseErrorDescription:
       "Nothing was deleted. Don't uninstall the app. Check your storage space, then try again.",
     unexpectedErrorTitle: 'Something went wrong',
