@@ -11,6 +11,7 @@ import { spacing } from '@/constants/layout';
 import { useQuery } from '@/hooks/useQuery';
 import { useStrings } from '@/hooks/useStrings';
 import { joinLabelParts } from '@/lib/i18n/entryNames';
+import { formatCount } from '@/lib/i18n/formatCount';
 import { collectionStrings } from '@/lib/i18n/strings/collection';
 import { commonStrings } from '@/lib/i18n/strings/common';
 import { getStats } from '@/lib/stats/statsQueries';
@@ -29,13 +30,13 @@ export function RarityFilterSheet({ selectedRarity, onSelect, onClose }: Props) 
   function renderChoice(rarity: Rarity | null) {
     const isSelected = rarity === selectedRarity;
     const name = rarity === null ? strings.allRarities : common.rarityNames[rarity];
-    const entryCount = strings.entryCount((rarity === null ? stats : stats.byRarity[rarity]).entryCount);
+    const { entryCount } = rarity === null ? stats : stats.byRarity[rarity];
 
     return (
       <Card
         key={name}
         role="radio"
-        aria-label={joinLabelParts(name, entryCount)}
+        aria-label={joinLabelParts(name, strings.entryCount(entryCount))}
         aria-checked={isSelected}
         onPress={() => {
           onSelect(rarity);
@@ -50,7 +51,7 @@ export function RarityFilterSheet({ selectedRarity, onSelect, onClose }: Props) 
             <RarityBadge rarity={rarity} isLarge />
           )}
           <AppText variant="caption" color="textSecondary">
-            {entryCount}
+            {formatCount(entryCount)}
           </AppText>
         </View>
         <RadioIndicator isSelected={isSelected} />
@@ -67,7 +68,7 @@ export function RarityFilterSheet({ selectedRarity, onSelect, onClose }: Props) 
 
 const styles = StyleSheet.create({
   choice: {
-    minHeight: 52,
+    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

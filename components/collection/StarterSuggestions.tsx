@@ -21,7 +21,13 @@ export function StarterSuggestions() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
   chip: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { colors, shadows } from '@/constants/colors';
 import { radii } from '@/constants/layout';
@@ -31,6 +32,11 @@ export function CaptureImage({ paths, isLarge, style }: Props) {
       <View accessible role="img" aria-label={strings.missingImage} style={[styles.container, style]}>
         <View style={[styles.frame, styles.placeholder]}>
           <Icon name="image-outline" size={isLarge ? 56 : 22} color="textSecondary" />
+          {isLarge && (
+            <AppText variant="captionStrong" color="textSecondary" isCompact>
+              {strings.missingImage}
+            </AppText>
+          )}
         </View>
       </View>
     );
@@ -60,5 +66,5 @@ const styles = StyleSheet.create({
   border: { padding: 3, backgroundColor: colors.white, boxShadow: shadows.card },
   largeBorder: { padding: 6, borderRadius: radii.sm + 6 },
   photo: { borderRadius: radii.sm },
-  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceTranslucent },
+  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page },
 });

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ShareCard } from '@/components/entry/ShareCard';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -34,12 +35,15 @@ export function ShareSheet({ entry, onClose }: Props) {
   });
 
   return (
-    <ChoiceSheet title={strings.shareTitle} description={strings.shareDescription} onClose={onClose}>
+    <ChoiceSheet title={strings.shareTitle} onClose={onClose}>
       <View style={[styles.preview, { width: height * CARD_WIDTH_PER_WINDOW_HEIGHT }]}>
         <ShareCard ref={cardRef} entry={entry} />
       </View>
       <ErrorText message={error} align="center" />
       <Button label={strings.share} icon="share-outline" isBusy={share.isPending} onPress={share.run} />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {strings.shareDescription}
+      </AppText>
     </ChoiceSheet>
   );
 }

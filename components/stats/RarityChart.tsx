@@ -65,8 +65,10 @@ export function RarityChart({ countsByRarity }: Props) {
         <AppText role="heading" variant="section" style={styles.title}>
           {strings.chartTitle}
         </AppText>
-        <LegendItem label={strings.capturesLegend} color={colors.textSecondary} />
-        <LegendItem label={strings.entriesLegend} color={colors.muted} />
+        <View style={styles.legend}>
+          <LegendItem label={strings.capturesLegend} color={colors.textSecondary} />
+          <LegendItem label={strings.entriesLegend} color={colors.muted} />
+        </View>
       </View>
       <View style={isVertical && styles.columns}>{RARITIES.map(renderGroup)}</View>
     </Card>
@@ -83,6 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   title: { flexGrow: 1 },
+  legend: { flexDirection: 'row', gap: spacing.sm },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 9, height: 9, borderRadius: 3 },
   columns: { flexDirection: 'row' },

@@ -10,7 +10,8 @@ import { formatCount } from '@/lib/i18n/formatCount';
 import { statsStrings } from '@/lib/i18n/strings/stats';
 
 const TOTAL_KEYS = ['captureCount', 'entryCount', 'cityCount'] as const;
-/** Fits five digits. The cards wrap when the system text size leaves no room for three. */
+const MIN_FIVE_DIGIT_COUNT = 10_000;
+/** The cards wrap when the system text size leaves no room for three. */
 const MIN_CARD_WIDTH = 86;
 
 type Props = { totals: Record<(typeof TOTAL_KEYS)[number], number> };
@@ -18,6 +19,7 @@ type Props = { totals: Record<(typeof TOTAL_KEYS)[number], number> };
 export function StatTotals({ totals }: Props) {
   const strings = useStrings(statsStrings);
   const { fontScale } = useWindowDimensions();
+  const valueVariant = totals.captureCount < MIN_FIVE_DIGIT_COUNT ? 'title' : 'subtitle';
 
   return (
     <View style={styles.row}>
@@ -28,7 +30,7 @@ export function StatTotals({ totals }: Props) {
           aria-label={joinLabelParts(strings.totals[key], formatCount(totals[key]))}
           style={[styles.card, { flexBasis: MIN_CARD_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE) }]}
         >
-          <AppText variant="title" color="primaryDark">
+          <AppText variant={valueVariant} color="primaryDark">
             {formatCount(totals[key])}
           </AppText>
           <AppText variant="caption" color="textSecondary" align="center" isCompact>

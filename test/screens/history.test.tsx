@@ -17,11 +17,6 @@ const SEEDS = [
 ];
 const ROW_LABEL_PATTERN = /\d\d:\d\d/;
 
-function scrollList(offset: number) {
-  const [firstRow] = screen.getAllByRole('button', { name: ROW_LABEL_PATTERN });
-  fireEvent.scroll(firstRow, { nativeEvent: { contentOffset: { y: offset } } });
-}
-
 it('shows the empty state when there are no captures', async () => {
   await renderWithCaptures('/history', []);
 
@@ -83,7 +78,9 @@ it('loads older days when the end of the first page is reached', async () => {
   await renderWithCaptures('/history', seeds);
   expect(screen.queryByText('2026-01-01')).not.toBeOnTheScreen();
 
-  scrollList(5000);
+  fireEvent.scroll(screen.getByRole('heading', { name: /^2026-01-31/ }), {
+    nativeEvent: { contentOffset: { y: 5000 } },
+  });
 
   expect(await screen.findByRole('heading', { name: /^2026-01-01/ })).toBeOnTheScreen();
 });

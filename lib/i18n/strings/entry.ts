@@ -38,7 +38,7 @@ export const entryStrings = defineStrings({
 
     share: '공유하기',
     shareTitle: '카드로 자랑하기',
-    shareDescription: '위치와 날짜는 담기지 않아요',
+    shareDescription: '카드에 위치와 날짜는 담기지 않아요',
     shareErrors: {
       storageFull: '저장 공간이 부족해서 카드를 만들지 못했어요',
       failed: '카드를 공유하지 못했어요. 다시 시도해 주세요',
@@ -84,15 +84,14 @@ export const entryStrings = defineStrings({
 
     share: 'Share',
     shareTitle: 'Share this card',
-    shareDescription: 'It has no location or date on it',
+    shareDescription: 'The card has no location or date',
     shareErrors: {
       storageFull: 'Not enough space to make the card',
       failed: "Couldn't share the card. Try again",
     },
 
     uncollectedTitle: 'Not collected yet',
-    uncollectedDescription: ({ nameKo, nameEn }) =>
-      `Find and capture ${nameKo} (${nameEn}) to fill this page`,
+    uncollectedDescription: ({ nameKo, nameEn }) => `This page is for ${nameKo} (${nameEn})`,
     invalidTitle: 'No such entry',
     invalidDescription: 'This link points to nothing in the book',
     openCollection: 'Open the book',

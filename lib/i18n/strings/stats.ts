@@ -25,7 +25,7 @@ export const statsStrings = defineStrings({
     chartValues: (captureCount, entryCount) =>
       `${formatEnglishCount(captureCount, 'capture')}, ${formatEnglishCount(entryCount, 'entry', 'entries')}`,
     emptyTitle: 'What will you catch?',
-    emptyDescription: 'Capture one thing and your chart starts to grow',
+    emptyDescription: 'One capture starts your chart',
     achievements: 'Achievements',
     locked: 'Locked',
     unlockedOn: (localDate) => `Unlocked ${localDate}`,
