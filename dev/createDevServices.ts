@@ -1,23 +1,9 @@
 import { applySettings } from '@/dev/applySettings';
 import type { FakeServices } from '@/dev/fakes/services';
 import { createSamplePreview } from '@/dev/samplePreview';
-import type { DevSettings } from '@/dev/settings';
 import { devSettings, updateDevSettings } from '@/dev/settingsStore';
 import type { Permission } from '@/lib/services/permissions';
 import type { Services } from '@/lib/services/services';
-
-/** The settings that are read once per launch. The panel relaunches the app after changing one. */
-export const LAUNCH_SETTINGS: (keyof DevSettings)[] = [
-  'pendingCollection',
-  'language',
-  'textScale',
-  'cameraSource',
-  'recognizer',
-  'languageModel',
-  'locationSource',
-  'banner',
-  'database',
-];
 
 /** A phone remembers the answer to a permission prompt across launches. */
 function persistPermission(
@@ -64,7 +50,7 @@ export function createDevServices(services: Services, fakes: FakeServices, isBro
     camera: usesDeviceCamera
       ? services.camera
       : {
-          Preview: createSamplePreview(services, fakes.camera),
+          Preview: createSamplePreview(fakes.camera),
           permission: persistPermission(fakes.camera.permission, 'cameraPermission'),
         },
     location: usesDeviceLocation

@@ -1,6 +1,7 @@
+import { toByteArray } from 'base64-js';
 import { Image } from 'expo-image';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { Button, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getDemoIllustration } from '@/dev/demo/demoIllustration';
 import type { FakeCamera } from '@/dev/fakes/camera';
@@ -11,12 +12,7 @@ import darkPhoto from '@/dev/samples/dark.jpg';
 import type { DevSettings } from '@/dev/settings';
 import { devSettings } from '@/dev/settingsStore';
 import type { CameraPreviewProps } from '@/lib/services/camera';
-import type { Services } from '@/lib/services/services';
 import { logError } from '@/lib/utilities/logError';
-
-const CHOSEN_PHOTO_MAX_EDGE = 1600;
-
-type PhotoServices = Pick<Services, 'filePicker' | 'imageResizer' | 'temporaryStore' | 'generateUuid'>;
 
 type Photo = { bytes: Uint8Array; source: number | string };
 
@@ -26,53 +22,36 @@ function getSampleAssetId({ cameraSource, labelId }: DevSettings): number {
   return cameraSource === 'dark' ? darkPhoto : coffeePhoto;
 }
 
-async function pickPhoto(services: PhotoServices): Promise<Photo | null> {
-  const file = await services.filePicker.pickFile();
-  if (!file) return null;
-
-  const image = await file.read(0, file.byteLength).finally(file.dispose);
-  const bytes = await services.imageResizer.createJpeg(image, { maxEdge: CHOSEN_PHOTO_MAX_EDGE });
-  const fileName = `${services.generateUuid()}.jpg`;
-  await services.temporaryStore.write(fileName, bytes);
-  return { bytes, source: services.temporaryStore.getUri(fileName) };
+async function loadPhoto(settings: DevSettings): Promise<Photo> {
+  const { cameraSource, chosenPhotoBase64 } = settings;
+  if (cameraSource === 'file') {
+    return { bytes: toByteArray(chosenPhotoBase64), source: `data:image/jpeg;base64,${chosenPhotoBase64}` };
+  }
+  const assetId = getSampleAssetId(settings);
+  return { bytes: await readAsset(assetId), source: assetId };
 }
 
 /** Draws the photo that `camera` will return: a sample, an illustration or a chosen file. */
-export function createSamplePreview(services: PhotoServices, camera: FakeCamera) {
-  function loadPhoto(photo: Photo): Photo['source'] {
-    camera.photo = photo.bytes;
-    return photo.source;
-  }
-
+export function createSamplePreview(camera: FakeCamera) {
   return function SamplePreview(props: CameraPreviewProps) {
     const settings = useSyncExternalStore(devSettings.subscribe, devSettings.getValue);
-    const assetId = getSampleAssetId(settings);
     const [source, setSource] = useState<Photo['source'] | null>(null);
 
     useEffect(() => {
-      readAsset(assetId).then((bytes) => setSource(loadPhoto({ bytes, source: assetId })), logError);
-    }, [assetId]);
-
-    function choosePhoto() {
-      pickPhoto(services).then((photo) => photo && setSource(loadPhoto(photo)), logError);
-    }
+      loadPhoto(settings).then((photo) => {
+        camera.photo = photo.bytes;
+        setSource(photo.source);
+      }, logError);
+    }, [settings]);
 
     if (source === null) return null;
     return (
-      <View style={styles.preview}>
+      <View style={[StyleSheet.absoluteFill, styles.preview]}>
         <Image source={source} style={StyleSheet.absoluteFill} />
-        {settings.cameraSource === 'file' && <Button title="Choose a photo" onPress={choosePhoto} />}
         <camera.Preview {...props} />
       </View>
     );
   };
 }
 
-const styles = StyleSheet.create({
-  preview: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: 'tan',
-  },
-});
+const styles = StyleSheet.create({ preview: { backgroundColor: 'tan' } });

@@ -20,6 +20,8 @@ export const devSettingsSchema = z.object({
   cameraSource: z
     .enum(['default', 'webcam', 'coffee', 'cat', 'dark', 'illustration', 'file'])
     .default('default'),
+  /** The JPEG of the `file` camera source. */
+  chosenPhotoBase64: z.string().default(''),
   cameraBehavior: z.enum(CAMERA_BEHAVIORS).default('works'),
   cameraPermission: permissionStatus.default('requestable'),
   recognizer: z.enum(['real', 'fake']).default('real'),

@@ -1,6 +1,8 @@
 import type { CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { filePicker } from '@/dev/browser/fileTransfer';
+import { imageResizer } from '@/dev/browser/imageResizer';
 import { DevPanel } from '@/dev/panel/DevPanel';
 
 const PHONE_WIDTH = 390;
@@ -17,7 +19,7 @@ export function DesktopPage() {
     <View style={styles.page}>
       <iframe title="Ssokdex" src={window.location.href} allow="camera" style={FRAME_STYLE} />
       <View style={styles.panel}>
-        <DevPanel />
+        <DevPanel services={{ filePicker, imageResizer }} />
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import { AppRoot } from '@/components/AppRoot';
 import { createBrowserServices } from '@/dev/browser/createBrowserServices';
 import { DesktopPage, isDesktopWindow } from '@/dev/browser/DesktopPage';
-import { addPhoneStyles, emulateTextScale } from '@/dev/browser/phoneEmulation';
+import { addPhoneStyles, emulateTextScale, preventHiddenOverflowScroll } from '@/dev/browser/phoneEmulation';
 import { createDevServices } from '@/dev/createDevServices';
 import { loadPendingCollection } from '@/dev/demo/loadCollection';
 import { createFakeServices } from '@/dev/fakes/services';
@@ -18,6 +18,7 @@ export async function loadApp(): Promise<ComponentType> {
   if (isDesktopWindow()) return DesktopPage;
 
   addPhoneStyles();
+  preventHiddenOverflowScroll();
   emulateTextScale(devSettings.getValue().textScale);
 
   const fakes = createFakeServices();
@@ -29,7 +30,7 @@ export async function loadApp(): Promise<ComponentType> {
     return (
       <>
         <AppRoot services={services} />
-        {window.parent === window && <DevPanelButton />}
+        {window.parent === window && <DevPanelButton services={services} />}
       </>
     );
   };

@@ -51,3 +51,12 @@ export function emulateTextScale(textScale: number): void {
   textComponent.render = (props, ref) => render(scaleTextProps(props, textScale), ref);
   Dimensions.get('window').fontScale = textScale;
 }
+
+/** A browser scrolls even an overflow: hidden element to reveal a control, which shifts the whole screen. */
+export function preventHiddenOverflowScroll(): void {
+  function resetScroll({ target }: Event): void {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowX === 'hidden')
+      target.scrollLeft = 0;
+  }
+  document.addEventListener('scroll', resetScroll, { capture: true });
+}

@@ -15,8 +15,14 @@ const MODEL_ASSET_IDS: Record<ModelName, number> = {
   segmenter: segmenterAssetId,
 };
 
+function startLiteRt(): Promise<unknown> {
+  // LiteRT logs its start-up to stderr, and Expo covers the app with every console.error.
+  Object.assign(globalThis, { Module: { printErr: console.debug } });
+  return loadLiteRt('/wasm/litert_wasm_internal.js');
+}
+
 async function loadModel(name: ModelName): Promise<InferenceModel> {
-  await (getGlobalLiteRtPromise() ?? loadLiteRt('/wasm/litert_wasm_internal.js'));
+  await (getGlobalLiteRtPromise() ?? startLiteRt());
   return createLiteRtModel(await readAsset(MODEL_ASSET_IDS[name]));
 }
 

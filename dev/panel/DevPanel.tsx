@@ -1,59 +1,51 @@
-import { reloadAppAsync } from 'expo';
 import { useSyncExternalStore } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
-import { LAUNCH_SETTINGS } from '@/dev/createDevServices';
+import { changeSettings, type PanelServices } from '@/dev/panel/changeSettings';
 import { PANEL_SECTIONS, type PanelRow } from '@/dev/panel/sections';
 import { DEFAULT_DEV_SETTINGS, type DevSettings } from '@/dev/settings';
-import { devSettings, updateDevSettings } from '@/dev/settingsStore';
+import { devSettings } from '@/dev/settingsStore';
 import { logError } from '@/lib/utilities/logError';
 
-async function changeSettings(changes: Partial<DevSettings>): Promise<void> {
-  await updateDevSettings(changes);
-  if (LAUNCH_SETTINGS.some((name) => name in changes)) await reloadAppAsync();
-}
+type Props = { services: PanelServices };
 
-type ChipProps = { label: string; changes: Partial<DevSettings>; isSelected?: boolean };
-
-function Chip({ label, changes, isSelected = false }: ChipProps) {
-  return (
-    <Pressable
-      role="button"
-      aria-selected={isSelected}
-      onPress={() => void changeSettings(changes).catch(logError)}
-      style={[styles.chip, isSelected && styles.selectedChip]}
-    >
-      <Text style={[styles.chipLabel, isSelected && styles.selectedChipLabel]}>{label}</Text>
-    </Pressable>
-  );
-}
-
-function SettingRow({ name, title, options }: PanelRow) {
+export function DevPanel({ services }: Props) {
   const settings = useSyncExternalStore(devSettings.subscribe, devSettings.getValue);
-  return (
-    <View role="group" aria-label={title} style={styles.row}>
-      <Text style={styles.rowTitle}>{title}</Text>
-      {options.map(({ label, value }) => (
-        <Chip key={label} label={label} changes={{ [name]: value }} isSelected={settings[name] === value} />
-      ))}
-    </View>
-  );
-}
 
-export function DevPanel() {
+  function renderChip(label: string, changes: Partial<DevSettings>, isSelected = false) {
+    return (
+      <Pressable
+        key={label}
+        role="button"
+        aria-selected={isSelected}
+        onPress={() => void changeSettings(services, changes).catch(logError)}
+        style={[styles.chip, isSelected && styles.selectedChip]}
+      >
+        <Text style={[styles.chipLabel, isSelected && styles.selectedChipLabel]}>{label}</Text>
+      </Pressable>
+    );
+  }
+
+  function renderRow({ name, title, options }: PanelRow) {
+    return (
+      <View key={name} role="group" aria-label={title} style={styles.row}>
+        <Text style={styles.rowTitle}>{title}</Text>
+        {options.map(({ label, value }) => renderChip(label, { [name]: value }, settings[name] === value))}
+      </View>
+    );
+  }
+
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
       <View style={styles.header}>
         <Text style={styles.title}>Dev panel</Text>
-        <Chip label="restore defaults" changes={DEFAULT_DEV_SETTINGS} />
+        {renderChip('restore defaults', DEFAULT_DEV_SETTINGS)}
       </View>
       {Object.entries(PANEL_SECTIONS).map(([title, rows]) => (
         <View key={title} style={styles.section}>
           <Text style={styles.sectionTitle}>{title}</Text>
-          {rows.map((row) => (
-            <SettingRow key={row.name} {...row} />
-          ))}
+          {rows.map(renderRow)}
         </View>
       ))}
     </ScrollView>

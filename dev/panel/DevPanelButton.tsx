@@ -2,11 +2,14 @@ import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
+import type { PanelServices } from '@/dev/panel/changeSettings';
 import { DevPanel } from '@/dev/panel/DevPanel';
 import { devSettings } from '@/dev/settingsStore';
 
+type Props = { services: PanelServices };
+
 /** A tab within the page margin at the left edge, where it covers no control of the app. */
-export function DevPanelButton() {
+export function DevPanelButton({ services }: Props) {
   const [isOpen, setIsOpen] = useState(false);
   const closePanel = () => setIsOpen(false);
   if (!devSettings.getValue().isPanelButtonVisible) return null;
@@ -29,7 +32,7 @@ export function DevPanelButton() {
           style={styles.backdrop}
         />
         <View style={styles.sheet}>
-          <DevPanel />
+          <DevPanel services={services} />
         </View>
       </Modal>
     </>

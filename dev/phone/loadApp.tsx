@@ -43,7 +43,7 @@ export async function loadApp(): Promise<ComponentType> {
     return (
       <>
         <AppRoot services={services} />
-        <DevPanelButton />
+        <DevPanelButton services={services} />
       </>
     );
   };
