@@ -1,29 +1,20 @@
-import { useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
 
-import { CollectionGrid } from '@/components/collection/CollectionGrid';
-import { LabelSetList } from '@/components/labelSets/LabelSetList';
+import { CollectionBook } from '@/components/collection/CollectionBook';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { Page } from '@/components/ui/Page';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useStrings } from '@/hooks/useStrings';
 import { collectionStrings } from '@/lib/i18n/strings/collection';
 
-const SEGMENTS = ['entries', 'labelSets'] as const;
-
 export default function CollectionScreen() {
   const strings = useStrings(collectionStrings);
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('entries');
+  // Arriving from a reveal resets the segment, search, filter and scroll offset, which could hide the catch.
+  const { attemptId } = useLocalSearchParams<{ attemptId?: string }>();
 
   return (
     <Page>
       <TabHeader title={strings.title} />
-      <SegmentedControl
-        values={SEGMENTS}
-        labels={strings.segments}
-        selectedValue={segment}
-        onSelect={setSegment}
-      />
-      {segment === 'entries' ? <CollectionGrid /> : <LabelSetList />}
+      <CollectionBook key={attemptId} />
     </Page>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CaptureHeader } from '@/components/capture/CaptureHeader';
 import { PhasePanel } from '@/components/capture/panels/PhasePanel';
 import { SceneObjects } from '@/components/capture/scene/SceneObjects';
+import { ReducedMotionFade } from '@/components/ui/ReducedMotionFade';
 import { gradients } from '@/constants/colors';
 import { PAGE_MARGIN, spacing } from '@/constants/layout';
 import { useFlexibleSize } from '@/hooks/useFlexibleSize';
@@ -35,7 +36,9 @@ export function CaptureScene({ attempt }: Props) {
         <CaptureHeader attempt={attempt} titleRowHeight={titleRowHeight} />
       </View>
       {/* Outside the ScrollView, which would clip the rays and the capsule's flight. */}
-      <SceneObjects attempt={attempt} size={availableSize - titleRowHeight} />
+      <ReducedMotionFade stepName={attempt.phase.name}>
+        <SceneObjects attempt={attempt} size={availableSize - titleRowHeight} />
+      </ReducedMotionFade>
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}

@@ -8,6 +8,8 @@ import { useStrings } from '@/hooks/useStrings';
 import { collectionStrings } from '@/lib/i18n/strings/collection';
 
 const CAPSULE_SIZE_PER_WINDOW_HEIGHT = 0.15;
+/** In a shorter window the capsule would push Explore behind the tab bar. */
+const MIN_WINDOW_HEIGHT_FOR_CAPSULE = 640;
 
 export function EmptyCollection() {
   const strings = useStrings(collectionStrings);
@@ -15,7 +17,9 @@ export function EmptyCollection() {
 
   return (
     <MessagePanel
-      picture={<Capsule size={height * CAPSULE_SIZE_PER_WINDOW_HEIGHT} />}
+      picture={
+        height >= MIN_WINDOW_HEIGHT_FOR_CAPSULE && <Capsule size={height * CAPSULE_SIZE_PER_WINDOW_HEIGHT} />
+      }
       title={strings.emptyTitle}
       description={strings.emptyDescription}
     >

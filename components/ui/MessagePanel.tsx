@@ -20,7 +20,7 @@ export function MessagePanel({ picture, title, description, isOnDark, children }
 
   return (
     <ScrollView contentContainerStyle={[styles.content, contentStyle]} keyboardShouldPersistTaps="handled">
-      <View style={styles.picture}>{picture}</View>
+      {picture && <View style={styles.picture}>{picture}</View>}
       <AppText role="heading" variant="title" color={isOnDark ? 'white' : 'text'} align="center">
         {title}
       </AppText>

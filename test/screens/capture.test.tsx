@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
@@ -7,6 +7,7 @@ import { seedCapture, seedCaptures } from '@/test/support/captures';
 import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
 import { pressButton, pressButtonFiveTimes } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
+import { renderWithCaptures } from '@/test/support/renderWithCaptures';
 import { createTestAppServices } from '@/test/support/services';
 
 describe('before the throw', () => {
@@ -103,6 +104,16 @@ describe('the reveal', () => {
     await pressButton('View in collection');
 
     expect(screen).toHavePathname('/collection');
+  });
+
+  it('shows the catch in a book whose search would have hidden it', async () => {
+    await renderWithCaptures('/collection', [{ labelId: 954 }]);
+    fireEvent.changeText(await screen.findByLabelText('Search by name'), 'banana');
+    for (const name of ['Camera', 'Take photo', 'Throw']) await pressButton(name);
+
+    await pressButton('View in collection');
+
+    expect(await screen.findByRole('button', { name: /coffee mug/ })).toBeOnTheScreen();
   });
 });
 

@@ -6,15 +6,15 @@ import { PanelLayout } from '@/components/capture/panels/PanelLayout';
 import { Button } from '@/components/ui/Button';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguage, useStrings } from '@/hooks/useStrings';
-import type { AttemptCandidate } from '@/lib/attempt/attemptCandidates';
-import type { PhaseNamed } from '@/lib/attempt/captureAttempt';
+import type { CaptureAttempt, PhaseNamed } from '@/lib/attempt/captureAttempt';
 import { describeAnnouncement } from '@/lib/i18n/describeAnnouncement';
 import { joinLabelParts } from '@/lib/i18n/entryNames';
 import { captureStrings } from '@/lib/i18n/strings/capture';
 
-type Props = { candidate: AttemptCandidate; phase: PhaseNamed<'caught'> };
+type Props = { attempt: CaptureAttempt; phase: PhaseNamed<'caught'> };
 
-export function CaughtPanel({ candidate, phase }: Props) {
+export function CaughtPanel({ attempt, phase }: Props) {
+  const { id: attemptId, selectedCandidate: candidate } = attempt;
   const language = useLanguage();
   const strings = useStrings(captureStrings);
   const contents = phase.announcements.map((announcement) => describeAnnouncement(announcement, language));
@@ -32,7 +32,7 @@ export function CaughtPanel({ candidate, phase }: Props) {
       <Button
         label={strings.viewInCollection}
         variant="onDark"
-        onPress={() => router.dismissTo('/collection')}
+        onPress={() => router.dismissTo({ pathname: '/collection', params: { attemptId } })}
       />
     </PanelLayout>
   );

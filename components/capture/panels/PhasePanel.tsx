@@ -17,7 +17,7 @@ export function PhasePanel({ attempt }: Props) {
     case 'locking':
       return <WobblePanel candidate={attempt.selectedCandidate} phase={phase} />;
     case 'caught':
-      return <CaughtPanel candidate={attempt.selectedCandidate} phase={phase} />;
+      return <CaughtPanel attempt={attempt} phase={phase} />;
     case 'saveFailed':
       return <SaveFailedPanel phase={phase} />;
     case 'escaped':
