@@ -32,12 +32,12 @@ async function renderVariant(
       reportFailure(`${variant.name} ${scene.name}: ${getErrorMessage(error)}`),
     );
     if (scene.isSequence)
-      await writeContactSheets(browser, scenePaths, `${directory}-${scene.name}`, 'frames');
+      await writeContactSheets(browser, scenePaths, path.join(directory, 'sheets', scene.name), 'frames');
     else screenshotPaths.push(...scenePaths);
   }
 
   await page.context().close();
-  await writeContactSheets(browser, screenshotPaths, directory, 'screens');
+  await writeContactSheets(browser, screenshotPaths, path.join(directory, 'sheets/screens'), 'screens');
   console.log(`${directory}: ${screenshotPaths.length} screenshots`);
 }
 

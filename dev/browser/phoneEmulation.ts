@@ -1,6 +1,3 @@
-import type { ReactNode, Ref } from 'react';
-import { Dimensions, StyleSheet, Text, type TextProps } from 'react-native';
-
 const TOP_INSET = 47;
 const BOTTOM_INSET = 34;
 
@@ -23,33 +20,6 @@ const PHONE_CSS = `
 
 export function addPhoneStyles(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_CSS }));
-}
-
-type ForwardRefComponent = { render: (props: TextProps, ref: Ref<unknown>) => ReactNode };
-
-function isForwardRefComponent(component: object): component is ForwardRefComponent {
-  return 'render' in component;
-}
-
-function scaleTextProps(props: TextProps, textScale: number): TextProps {
-  const scale =
-    props.allowFontScaling === false ? 1 : Math.min(textScale, props.maxFontSizeMultiplier ?? textScale);
-  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
-  const scaledStyle = {
-    fontSize: fontSize && fontSize * scale,
-    lineHeight: lineHeight && lineHeight * scale,
-  };
-  return { ...props, style: [props.style, scaledStyle] };
-}
-
-/** react-native-web has no font scale, so Text is wrapped to apply one the way a phone does. */
-export function emulateTextScale(textScale: number): void {
-  const textComponent: object = Text;
-  if (textScale === 1 || !isForwardRefComponent(textComponent)) return;
-
-  const { render } = textComponent;
-  textComponent.render = (props, ref) => render(scaleTextProps(props, textScale), ref);
-  Dimensions.get('window').fontScale = textScale;
 }
 
 /** A browser scrolls even an overflow: hidden element to reveal a control, which shifts the whole screen. */

@@ -4,6 +4,7 @@ import type { Browser, Page, ViewportSize } from '@playwright/test';
 
 import { DEV_SETTINGS_KEY, type DevSettings } from '@/dev/settings';
 import type { Language } from '@/lib/i18n/language';
+import { advanceAnimations, freezeAnimations } from '@/scripts/screenshots/cssAnimations';
 import { reportFailure } from '@/scripts/support/commandLine';
 
 export type Variant = {
@@ -98,15 +99,11 @@ export class Driver {
     await this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 
-  /** Waits for `expectedText` and for the screen to settle. Finite CSS animations skip to their end. */
+  /** Waits for `expectedText` and for the screen to settle. */
   async saveScreenshot(stateName?: string, expectedText?: string): Promise<void> {
     if (expectedText) await this.waitForText(expectedText);
     await this.page.waitForTimeout(SETTLE_DELAY_MS);
-    await this.page.evaluate(() => {
-      for (const animation of document.getAnimations()) {
-        if (animation.effect?.getTiming().iterations !== Infinity) animation.finish();
-      }
-    });
+    await this.page.evaluate(freezeAnimations);
     await this.saveFrame(stateName);
   }
 
@@ -117,22 +114,12 @@ export class Driver {
     await this.press(buttonName);
 
     for (let elapsedMs = 0; elapsedMs <= durationMs; elapsedMs += FRAME_INTERVAL_MS) {
-      await this.advanceAnimations(0);
+      await this.page.evaluate(advanceAnimations, 0);
       await this.saveFrame(`${String(elapsedMs).padStart(4, '0')}ms`);
-      await this.advanceAnimations(FRAME_INTERVAL_MS);
+      await this.page.evaluate(advanceAnimations, FRAME_INTERVAL_MS);
       await this.page.clock.runFor(FRAME_INTERVAL_MS);
     }
     await this.page.clock.resume();
-  }
-
-  private advanceAnimations(durationMs: number): Promise<void> {
-    return this.page.evaluate((stepMs) => {
-      for (const animation of document.getAnimations()) {
-        const startMs = animation.playState === 'paused' ? Number(animation.currentTime) : 0;
-        animation.pause();
-        animation.currentTime = startMs + stepMs;
-      }
-    }, durationMs);
   }
 
   private async saveFrame(stateName: string | undefined): Promise<void> {
