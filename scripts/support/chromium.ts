@@ -5,10 +5,10 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** CHROMIUM_PATH, else the first match on PATH. With neither, Playwright uses a browser that it installed. */
 export function findChromium(): string | undefined {
-  const { CHROMIUM_PATH, PATH }: NodeJS.Dict<string> = process.env;
-  const directories = PATH?.split(path.delimiter) ?? [];
+  const env: NodeJS.Dict<string> = process.env;
+  const directories = env.PATH?.split(path.delimiter) ?? [];
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
-  return CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));
+  return env.CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));
 }

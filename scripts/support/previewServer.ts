@@ -20,8 +20,8 @@ function exportPreview(): string {
 
 /** Exports the preview and serves it on a free port. When PREVIEW_URL is set, that server is used instead. */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  const { PREVIEW_URL }: NodeJS.Dict<string> = process.env;
-  if (PREVIEW_URL) return { url: PREVIEW_URL, close: () => {} };
+  const env: NodeJS.Dict<string> = process.env;
+  if (env.PREVIEW_URL) return { url: env.PREVIEW_URL, close: () => {} };
 
   console.log('Exporting the preview...');
   const server = createServer(sirv(exportPreview(), { single: true, etag: true })).listen(0, '127.0.0.1');

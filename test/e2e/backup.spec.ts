@@ -34,7 +34,8 @@ test('a backup brings every capture back after a reset', async ({ page }) => {
   await restoreBackup(page, backupPath);
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await expect(page.getByText('40 caught')).toBeVisible();
+  await expect(page.getByText('40', { exact: true })).toBeVisible();
+  await expect(page.getByText('28 entries')).toBeVisible();
   const card = page.getByRole('button', { name: /teddy bear.*3 captures/ });
   await expect(card.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 });
