@@ -17,7 +17,7 @@ export function RestoreModeSheet({ preview, onSelect, onClose }: Props) {
     <ChoiceSheet
       title={strings.choiceTitle}
       description={
-        missingImageCount > 0 ? `${summary} · ${strings.missingImages(missingImageCount)}` : summary
+        missingImageCount > 0 ? `${summary}\n${strings.missingImages(missingImageCount)}` : summary
       }
       onClose={onClose}
     >

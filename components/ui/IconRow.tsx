@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const ICON_CIRCLE_SIZE = 38;
 
@@ -18,11 +19,16 @@ type Props = {
 
 /** The content of a settings row, a notice or a choice: an icon in a circle, two lines of text, an accessory. */
 export function IconRow({ icon, title, description, isDestructive, trailing }: Props) {
+  // Large text needs the icon's width, or long words break.
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.row}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={19} color={isDestructive ? 'danger' : 'primary'} />
-      </View>
+      {!isLargeText && (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={19} color={isDestructive ? 'danger' : 'primary'} />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
           {title}

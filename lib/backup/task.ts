@@ -1,7 +1,7 @@
 import { yieldToEventLoop } from '@/lib/utilities/timers';
 
-/** On a phone a yield can cost a whole frame, so it follows the elapsed time and not the amount of work. */
-const TIME_SLICE_MS = 16;
+/** On a phone a yield can last until the next frame, so the task works for most of one frame in between. */
+const TIME_SLICE_MS = 12;
 
 export type TaskOptions = {
   signal: AbortSignal;

@@ -19,7 +19,7 @@ export const backupStrings = defineStrings({
     locationNotice: '파일에 위치가 들어 있어요',
     locationNoticeDescription: '믿을 수 있는 곳에만 보내세요',
     missingImages: (count: number) => `사진이 빠진 기록 ${formatCount(count)}개`,
-    missingImagesDescription: '사진이 없거나 손상됐어요. 기록은 모두 담았어요',
+    missingImagesDescription: '기록은 빠짐없이 담았어요',
     shareAgain: '파일 다시 보내기',
     shareFailed: '공유 화면을 열지 못했어요. 다시 보내 보세요.',
     failures: {
@@ -46,11 +46,11 @@ export const backupStrings = defineStrings({
     keepAppOpen: 'Keep the app open until it finishes.',
     createdTitle: 'Backup file created',
     createdDescription: (count) =>
-      `It has ${formatEnglishCount(count, 'capture')}. To keep it, save it outside the app, such as on a drive or a computer.`,
+      `It has ${formatEnglishCount(count, 'capture')}. Save it outside the app to keep it.`,
     locationNotice: 'It holds your locations',
     locationNoticeDescription: 'Share it with care',
-    missingImages: (count) => `${formatEnglishCount(count, 'capture')} without a picture`,
-    missingImagesDescription: 'The picture is missing or damaged. Every record is in the file',
+    missingImages: (count) => `${formatEnglishCount(count, 'picture')} missing`,
+    missingImagesDescription: 'Every record is still in it',
     shareAgain: 'Share the file again',
     shareFailed: "Couldn't open the share sheet. Try sharing again.",
     failures: {

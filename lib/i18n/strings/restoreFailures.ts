@@ -60,8 +60,7 @@ export const restoreFailureStrings = defineStrings<Messages>({
   en: {
     notABackup: {
       title: "This isn't a Ssokdex backup",
-      description:
-        'Choose a file whose name starts with ssokdex-backup. An edited file must be saved as UTF-8.',
+      description: 'Choose a ssokdex-backup file. If you edited it, save it as UTF-8.',
     },
     newerVersion: {
       title: 'This file is from a newer version',

@@ -23,7 +23,7 @@ export const settingsStrings = defineStrings({
     deviceNoticeDescription: '앱을 지우기 전에 꼭 백업하세요',
 
     version: (version: string) => `쏙도감 버전 ${version}`,
-    licenses: '오픈소스 라이선스',
+    licenses: '라이선스',
     licenseSections: { models: 'AI 모델', artwork: '글꼴과 그림', libraries: '라이브러리' },
 
     resetAll: '모든 데이터 초기화',
@@ -59,7 +59,7 @@ export const settingsStrings = defineStrings({
 
     noticeSection: 'Good to know',
     accuracyNotice: 'The AI can be wrong',
-    accuracyNoticeDescription: 'Light, distance and background affect the result',
+    accuracyNoticeDescription: 'Light and background affect the result',
     deviceNotice: 'Your records are only on this phone',
     deviceNoticeDescription: 'Back up before you uninstall the app',
 

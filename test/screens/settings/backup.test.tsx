@@ -54,7 +54,7 @@ it('says how many captures have no picture in the file', async () => {
 
   await pressButton('Back up');
 
-  expect(await screen.findByText('1 capture without a picture')).toBeOnTheScreen();
+  expect(await screen.findByText('1 picture missing')).toBeOnTheScreen();
 });
 
 it('shows progress, and shares nothing when cancelled', async () => {

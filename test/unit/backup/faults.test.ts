@@ -1,4 +1,3 @@
-import type { DiskFault } from '@/dev/fakes/disk';
 import { createBackup } from '@/lib/backup/createBackup';
 import { resetData } from '@/lib/reset/resetData';
 import {
@@ -10,17 +9,9 @@ import {
   restoreFile,
   TASK_OPTIONS,
 } from '@/test/support/backups';
+import { DISK_FAULTS, type Operation, runWithEachFault } from '@/test/support/diskFaults';
 import { expectConsistentStorage, readStorageSnapshot } from '@/test/support/expectConsistentStorage';
 import { PANDA_LABEL_ID } from '@/test/support/labelIds';
-import type { TestAppServices } from '@/test/support/services';
-
-type Operation = (services: TestAppServices) => Promise<{ status: string }>;
-
-const FAULTS: { fault: DiskFault; expectedStatus: string }[] = [
-  { fault: 'crash', expectedStatus: 'failed' },
-  { fault: 'ioError', expectedStatus: 'failed' },
-  { fault: 'diskFull', expectedStatus: 'storageFull' },
-];
 
 // Capture 0 is on both sides with different image bytes, so a replace that reused a file name would show.
 const LOCAL_SEEDS = [
@@ -38,38 +29,28 @@ beforeAll(async () => {
   backupFile = await createBackupFile(await createSeededServices(BACKUP_SEEDS));
 });
 
-/** Runs `operation` once for each file or SQL write of a clean run, with `fault` injected at that write. */
-async function runWithEachFault(operation: Operation, fault: DiskFault) {
-  const cleanServices = await createSeededServices(LOCAL_SEEDS);
-  const initialOperationCount = cleanServices.disk.operationCount;
-  const { status: cleanStatus } = await operation(cleanServices);
-
-  const runs = [];
-  for (let index = 0; index < cleanServices.disk.operationCount - initialOperationCount; index += 1) {
-    const services = await createSeededServices(LOCAL_SEEDS);
-    const initialSnapshot = readStorageSnapshot(services);
-    services.disk.injectFault(fault, index);
-    runs.push({ services, initialSnapshot, status: (await operation(services)).status });
-  }
-  expect(runs.length).toBeGreaterThan(10);
-  return { runs, cleanStatus, cleanCollection: readCollection(cleanServices) };
-}
+const createLocalServices = () => createSeededServices(LOCAL_SEEDS);
 
 describe.each<[string, Operation]>([
   ['merge', (services) => restoreFile(services, backupFile, 'merge')],
   ['replace', (services) => restoreFile(services, backupFile, 'replace')],
   ['reset', resetData],
 ])('%s', (_name, operation) => {
-  it.each(FAULTS)(
+  it.each(DISK_FAULTS)(
     'leaves the old data byte for byte, or all of the new, after $fault at each write',
     async ({ fault, expectedStatus }) => {
-      const { runs, cleanStatus, cleanCollection } = await runWithEachFault(operation, fault);
+      const { runs, cleanStatus, cleanServices } = await runWithEachFault(
+        createLocalServices,
+        operation,
+        fault,
+      );
 
       expect(new Set(runs.map(({ status }) => status))).toEqual(new Set([expectedStatus, cleanStatus]));
       for (const { services, initialSnapshot, status } of runs) {
         expect(services.database.writeLock.isLocked()).toBe(false);
         const relaunchedServices = await expectConsistentStorage(services);
-        if (status === cleanStatus) expect(readCollection(relaunchedServices)).toEqual(cleanCollection);
+        if (status === cleanStatus)
+          expect(readCollection(relaunchedServices)).toEqual(readCollection(cleanServices));
         else expect(readStorageSnapshot(relaunchedServices)).toEqual(initialSnapshot);
       }
     },
@@ -77,7 +58,11 @@ describe.each<[string, Operation]>([
 });
 
 it('deletes the staged images at once when the disk fills during a restore', async () => {
-  const { runs } = await runWithEachFault((services) => restoreFile(services, backupFile), 'diskFull');
+  const { runs } = await runWithEachFault(
+    createLocalServices,
+    (services) => restoreFile(services, backupFile),
+    'diskFull',
+  );
 
   for (const { services, initialSnapshot } of runs.filter(({ status }) => status === 'storageFull')) {
     expect(readStorageSnapshot(services)).toEqual(initialSnapshot);
@@ -85,7 +70,7 @@ it('deletes the staged images at once when the disk fills during a restore', asy
 });
 
 it('changes nothing when the picked file cannot be read', async () => {
-  const services = await createSeededServices(LOCAL_SEEDS);
+  const services = await createLocalServices();
   const initialSnapshot = readStorageSnapshot(services);
   services.filePicker.pickFile = async () => ({
     byteLength: 100,
@@ -100,10 +85,10 @@ it('changes nothing when the picked file cannot be read', async () => {
 describe('backup', () => {
   const backUp: Operation = (services) => createBackup(services, TASK_OPTIONS);
 
-  it.each(FAULTS)(
+  it.each(DISK_FAULTS)(
     'fails and changes no data after $fault at each write',
     async ({ fault, expectedStatus }) => {
-      const { runs } = await runWithEachFault(backUp, fault);
+      const { runs } = await runWithEachFault(createLocalServices, backUp, fault);
 
       for (const { services, initialSnapshot, status } of runs) {
         expect(status).toBe(expectedStatus);
@@ -113,7 +98,7 @@ describe('backup', () => {
   );
 
   it('leaves no partial file when the disk fills at each write', async () => {
-    const { runs } = await runWithEachFault(backUp, 'diskFull');
+    const { runs } = await runWithEachFault(createLocalServices, backUp, 'diskFull');
 
     expect(runs.flatMap(({ services }) => [...services.temporaryStore.files.keys()])).toEqual([]);
   });
