@@ -10,7 +10,7 @@ import { translateName } from '@/lib/translation/translateName';
 import { cacheTranslation } from '@/lib/translation/translationCache';
 import { logError } from '@/lib/utilities/logError';
 
-type TranslationStatus = 'complete' | 'consentRequired' | 'failed';
+export type TranslationStatus = 'complete' | 'consentRequired' | 'failed';
 
 type TranslationServices = Pick<AppServices, 'database' | 'recognizer' | 'system' | 'clock'>;
 

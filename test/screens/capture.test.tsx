@@ -129,6 +129,12 @@ describe('a failure', () => {
     expect(screen.getByRole('button', { name: 'Retry (watch ad)' })).toBeEnabled();
   });
 
+  it('cannot be given up by a tap that was meant for Throw', async () => {
+    await missObject(await createTestAppServices());
+
+    expect(screen.getByRole('button', { name: 'Give up' })).toBeDisabled();
+  });
+
   it('stays reachable from the camera', async () => {
     await missObject(await createTestAppServices());
     await pressButton('Close');

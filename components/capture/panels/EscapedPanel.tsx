@@ -1,3 +1,4 @@
+import { GiveUpButton } from '@/components/capture/panels/GiveUpButton';
 import { PanelLayout } from '@/components/capture/panels/PanelLayout';
 import { PanelMessage } from '@/components/capture/panels/PanelMessage';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +13,7 @@ type Props = { attempt: CaptureAttempt; phase: PhaseNamed<'escaped'> };
 
 export function EscapedPanel({ attempt, phase }: Props) {
   const strings = useStrings(captureStrings);
-  const { retryWithAd, discardAttempt } = useAttemptController();
+  const { retryWithAd } = useAttemptController();
   const { adStatus, wobbleCount } = phase;
   const isBusy = isAdPending(attempt);
   useAnnouncement(strings.escaped);
@@ -37,7 +38,7 @@ export function EscapedPanel({ attempt, phase }: Props) {
           onPress={retryWithAd}
         />
       )}
-      <Button label={strings.giveUp} variant="onDark" onPress={discardAttempt} />
+      <GiveUpButton />
     </PanelLayout>
   );
 }

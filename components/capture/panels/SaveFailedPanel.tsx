@@ -1,3 +1,4 @@
+import { GiveUpButton } from '@/components/capture/panels/GiveUpButton';
 import { PanelLayout } from '@/components/capture/panels/PanelLayout';
 import { PanelMessage } from '@/components/capture/panels/PanelMessage';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +12,7 @@ type Props = { phase: PhaseNamed<'saveFailed'> };
 
 export function SaveFailedPanel({ phase }: Props) {
   const strings = useStrings(captureStrings);
-  const { retrySave, discardAttempt } = useAttemptController();
+  const { retrySave } = useAttemptController();
 
   return (
     <PanelLayout
@@ -19,12 +20,7 @@ export function SaveFailedPanel({ phase }: Props) {
     >
       {!phase.isRetrying && <Notice icon="alert-circle" message={strings.failures[phase.failure.status]} />}
       <Button label={strings.saveAgain} isBusy={phase.isRetrying} onPress={retrySave} />
-      <Button
-        label={strings.giveUp}
-        variant="onDark"
-        isDisabled={phase.isRetrying}
-        onPress={discardAttempt}
-      />
+      <GiveUpButton isDisabled={phase.isRetrying} />
     </PanelLayout>
   );
 }
