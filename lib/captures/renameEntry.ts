@@ -10,11 +10,13 @@ import { toWriteFailure, type WriteFailure } from '@/lib/storage/writeFailure';
 
 type RenameResult = { status: 'renamed' } | { status: 'invalid' } | WriteFailure;
 
-/** Returns the trimmed NFC name, or null when it is not 1 to MAX_CUSTOM_NAME_LENGTH code points long. */
+// Zero-width characters and the Hangul filler U+3164 survive trim() and draw nothing.
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
+/** Returns the trimmed NFC name, or null when it is invisible or not 1 to MAX_CUSTOM_NAME_LENGTH code points long. */
 export function validateCustomName(text: string): string | null {
   const name = text.trim().normalize('NFC');
-  const codePointCount = [...name].length;
-  return codePointCount >= 1 && codePointCount <= MAX_CUSTOM_NAME_LENGTH ? name : null;
+  return VISIBLE_CHARACTER_PATTERN.test(name) && [...name].length <= MAX_CUSTOM_NAME_LENGTH ? name : null;
 }
 
 /** Names every capture of `labelId`. A null `text` restores the original name. */

@@ -24,12 +24,15 @@ it.each([
   expect(validateCustomName(text)).toBe(expected);
 });
 
-it.each(['', '   ', 'a'.repeat(31)])('rejects the name "%s" and changes nothing', async (text) => {
-  await seedCapture(services);
+it.each(['', '   ', '\u200b\u3164', 'a'.repeat(31)])(
+  'rejects the name "%s" and changes nothing',
+  async (text) => {
+    await seedCapture(services);
 
-  expect(renameEntry(services, MUG_LABEL_ID, text)).toEqual({ status: 'invalid' });
-  expect(getDisplayNames()).toEqual(['머그잔']);
-});
+    expect(renameEntry(services, MUG_LABEL_ID, text)).toEqual({ status: 'invalid' });
+    expect(getDisplayNames()).toEqual(['머그잔']);
+  },
+);
 
 it('renames every capture of the entry and no other', async () => {
   await seedCaptures(services, [{ labelId: 954 }, {}, {}]);
