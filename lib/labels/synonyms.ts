@@ -7,6 +7,7 @@ export type SynonymMerge = { readonly labelId: number; readonly canonicalLabelId
 export const SYNONYM_MERGES: readonly SynonymMerge[] = [
   { labelId: 248, canonicalLabelId: 250 }, // Eskimo dog, Siberian husky
   { labelId: 282, canonicalLabelId: 281 }, // tiger cat, tabby cat
+  { labelId: 285, canonicalLabelId: 281 }, // Egyptian cat, whose photos are mostly tabby house cats
   { labelId: 524, canonicalLabelId: 461 }, // cuirass, breastplate
   { labelId: 638, canonicalLabelId: 639 }, // maillot, one-piece swimsuit
   { labelId: 681, canonicalLabelId: 620 }, // notebook computer, laptop
