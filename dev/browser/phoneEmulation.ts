@@ -13,7 +13,7 @@ const PHONE_CSS = `
   }
   html::before { top: 10px; width: 108px; height: 30px; background: black; }
   html::after { bottom: 8px; width: 134px; height: 5px; background: gray; }
-  * { scrollbar-width: none; word-break: keep-all; }
+  * { scrollbar-width: none; word-break: keep-all; overflow-wrap: anywhere !important; }
   #root div[aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
   input { outline: none; }
 `;

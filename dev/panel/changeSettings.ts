@@ -22,6 +22,14 @@ const LAUNCH_SETTINGS: (keyof DevSettings)[] = [
   'database',
 ];
 
+/** Changing one of these also selects the fake recognizer, without which it has no effect. */
+const FAKE_RECOGNIZER_SETTINGS: (keyof DevSettings)[] = [
+  'labelId',
+  'confidence',
+  'recognizerBehavior',
+  'languageModel',
+];
+
 /** Resolves to null when the user cancels. */
 async function pickPhotoBase64({ filePicker, imageResizer }: PanelServices): Promise<string | null> {
   const file = await filePicker.pickFile();
@@ -37,7 +45,9 @@ export async function changeSettings(services: PanelServices, changes: Partial<D
     changes.cameraSource === 'file' ? await pickPhotoBase64(services) : previousSettings.chosenPhotoBase64;
   if (chosenPhotoBase64 === null) return;
 
-  await updateDevSettings({ chosenPhotoBase64, ...changes });
+  const needsFakeRecognizer = FAKE_RECOGNIZER_SETTINGS.some((name) => name in changes);
+  const recognizer = needsFakeRecognizer ? 'fake' : previousSettings.recognizer;
+  await updateDevSettings({ chosenPhotoBase64, recognizer, ...changes });
   const settings = devSettings.getValue();
   if (LAUNCH_SETTINGS.some((name) => settings[name] !== previousSettings[name])) await reloadAppAsync();
 }
