@@ -8,7 +8,7 @@ import { closeScreen } from '@/components/navigation/routes';
 import { Page } from '@/components/ui/Page';
 import { useQuery } from '@/hooks/useQuery';
 import { getEntry } from '@/lib/collection/entryQueries';
-import { parseLabelId } from '@/lib/entry/parseLabelId';
+import { parseLabelId } from '@/lib/labels/labels';
 
 function EntryContent({ labelId, captureId }: { labelId: number; captureId?: string }) {
   const entry = useQuery(getEntry, labelId);

@@ -12,9 +12,9 @@ import { spacing } from '@/constants/layout';
 import { useQuery } from '@/hooks/useQuery';
 import { useRestore } from '@/hooks/useRestore';
 import { useStrings } from '@/hooks/useStrings';
+import { getBackupStatus } from '@/lib/backup/backupStatus';
 import { getLocalDate } from '@/lib/dates/timestamps';
 import { backupStrings } from '@/lib/i18n/strings/backup';
-import { getBackupStatus } from '@/lib/stats/backupStatus';
 
 export function BackupSummary() {
   const strings = useStrings(backupStrings);

@@ -7,7 +7,7 @@ import { PAGE_MARGIN, spacing } from '@/constants/layout';
 import { useCityName } from '@/hooks/useCityName';
 import { useQuery } from '@/hooks/useQuery';
 import { getEntryCapture } from '@/lib/collection/entryQueries';
-import { formatDateTime } from '@/lib/entry/formatDateTime';
+import { formatDateTime } from '@/lib/dates/timestamps';
 
 type Props = { labelId: number; index: number };
 

@@ -11,7 +11,7 @@ import { spacing } from '@/constants/layout';
 import { useCityName } from '@/hooks/useCityName';
 import { useStrings } from '@/hooks/useStrings';
 import type { Capture } from '@/lib/captures/capture';
-import { formatDateTime } from '@/lib/entry/formatDateTime';
+import { formatDateTime } from '@/lib/dates/timestamps';
 import { joinLabelParts } from '@/lib/i18n/entryNames';
 import { commonStrings } from '@/lib/i18n/strings/common';
 import { entryStrings } from '@/lib/i18n/strings/entry';

@@ -10,7 +10,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import { useStrings } from '@/hooks/useStrings';
 import { type Capture, getDisplayName } from '@/lib/captures/capture';
 import { deleteCapture } from '@/lib/captures/deleteCapture';
-import { formatDateTime } from '@/lib/entry/formatDateTime';
+import { formatDateTime } from '@/lib/dates/timestamps';
 import { commonStrings } from '@/lib/i18n/strings/common';
 import { entryStrings } from '@/lib/i18n/strings/entry';
 

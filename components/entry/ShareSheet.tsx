@@ -11,7 +11,7 @@ import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useServices } from '@/hooks/useServices';
 import { useStrings } from '@/hooks/useStrings';
 import type { CollectionEntry } from '@/lib/collection/entryQueries';
-import { shareEntryCard } from '@/lib/entry/shareEntryCard';
+import { shareEntryCard } from '@/lib/collection/shareEntryCard';
 import { entryStrings } from '@/lib/i18n/strings/entry';
 
 /** Leaves room for the Share button without scrolling. */

@@ -9,8 +9,8 @@ import { spacing } from '@/constants/layout';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
 import { useStrings } from '@/hooks/useStrings';
+import { dismissBackupReminder, getBackupStatus, shouldShowBackupReminder } from '@/lib/backup/backupStatus';
 import { homeStrings } from '@/lib/i18n/strings/home';
-import { dismissBackupReminder, getBackupStatus, shouldShowBackupReminder } from '@/lib/stats/backupStatus';
 
 export function BackupReminder() {
   const services = useServices();

@@ -40,3 +40,8 @@ export function getLocalDate(timestamp: string): string {
 export function getLocalTime(timestamp: string): string {
   return timestamp.slice(11, 16);
 }
+
+/** YYYY-MM-DD HH:MM, in the timestamp's own offset. */
+export function formatDateTime(timestamp: string): string {
+  return `${getLocalDate(timestamp)} ${getLocalTime(timestamp)}`;
+}

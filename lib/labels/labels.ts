@@ -24,6 +24,11 @@ export function isLabelId(value: number): boolean {
   return Number.isInteger(value) && value >= 0 && value < LABEL_COUNT;
 }
 
+/** Returns null unless `text` is a labelId in decimal digits. Number() alone also accepts "" and "1e2". */
+export function parseLabelId(text: string): number | null {
+  return /^\d+$/.test(text) && isLabelId(Number(text)) ? Number(text) : null;
+}
+
 export function getLabel(labelId: number): LabelInfo {
   const label = LABELS[labelId];
   if (label === undefined) {

@@ -1,9 +1,9 @@
 import { fromByteArray } from 'base64-js';
 
 import { SMALL_JPEG, SMALL_WEBP } from '@/dev/fakes/images';
+import { getBackupStatus } from '@/lib/backup/backupStatus';
 import { createBackup } from '@/lib/backup/createBackup';
 import { deleteCapture } from '@/lib/captures/deleteCapture';
-import { getBackupStatus } from '@/lib/stats/backupStatus';
 import {
   createBackupFile,
   createCommentedJpeg,

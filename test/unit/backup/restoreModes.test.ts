@@ -1,6 +1,6 @@
 import { getAchievements } from '@/lib/achievements/achievementStates';
+import { getBackupStatus } from '@/lib/backup/backupStatus';
 import { getSettings, updateSettings } from '@/lib/settings/settings';
-import { getBackupStatus } from '@/lib/stats/backupStatus';
 import {
   createBackupCapture,
   createBackupDocument,

@@ -1,6 +1,6 @@
+import { dismissBackupReminder, getBackupStatus, shouldShowBackupReminder } from '@/lib/backup/backupStatus';
 import { createTimestamp } from '@/lib/dates/timestamps';
 import { updateSettings } from '@/lib/settings/settings';
-import { dismissBackupReminder, getBackupStatus, shouldShowBackupReminder } from '@/lib/stats/backupStatus';
 import { repeatSeed, seedCaptures } from '@/test/support/captures';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
