@@ -14,7 +14,7 @@ export function useAchievementToast(): (achievements: Achievement[]) => void {
     (achievements) => {
       if (achievements.length === 0) return;
       const titles = achievements.map(({ title }) => title[language]).join(', ');
-      showToast(announcementStrings[language].lateAchievements(titles));
+      showToast(announcementStrings[language].achievementsUnlocked(titles));
     },
     [language, showToast],
   );

@@ -1,3 +1,5 @@
+import { waitForDuration } from '@/lib/utilities/timers';
+
 const DIALOG_FADE_MS = 400;
 
 /**
@@ -5,5 +7,5 @@ const DIALOG_FADE_MS = 400;
  * present a share sheet over it, and a synchronous commit would keep it from being drawn.
  */
 export function waitForDialog(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, DIALOG_FADE_MS));
+  return waitForDuration(DIALOG_FADE_MS);
 }

@@ -14,6 +14,7 @@ import {
 } from '@/scripts/checkRelease/bundles';
 import { createIosChecks } from '@/scripts/checkRelease/ios';
 import { type Check, generateNativeProjects, PLATFORMS } from '@/scripts/checkRelease/project';
+import { runCommand } from '@/scripts/support/commandLine';
 
 const NATIVE_CHECK_FACTORIES = { android: createAndroidChecks, ios: createIosChecks };
 
@@ -53,9 +54,6 @@ async function checkRelease(temporaryDirectory: string): Promise<void> {
 }
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'ssokdex-release-'));
-checkRelease(temporaryDirectory)
-  .catch((error: unknown) => {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
-  })
-  .finally(() => rmSync(temporaryDirectory, { recursive: true }));
+runCommand(() =>
+  checkRelease(temporaryDirectory).finally(() => rmSync(temporaryDirectory, { recursive: true })),
+);

@@ -4,8 +4,8 @@ import { AppText } from '@/components/ui/AppText';
 import type { ColorName } from '@/constants/colors';
 import type { TextVariant } from '@/constants/typography';
 import { useLanguage } from '@/hooks/useStrings';
-import { getDisplayName } from '@/lib/captures/capture';
-import { type EntryNames, getSecondaryName } from '@/lib/i18n/entryNames';
+import { type EntryNames, getDisplayName } from '@/lib/captures/capture';
+import { getSecondaryName } from '@/lib/i18n/entryNames';
 
 type Props = {
   names: EntryNames;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import achievementRows from '@/assets/data/achievements.json';
+import { RARITIES } from '@/constants/game';
 import { ILLUSTRATION_NAMES } from '@/constants/illustrationNames';
 
 const achievementSchema = z.object({
@@ -8,7 +9,7 @@ const achievementSchema = z.object({
   title: z.object({ ko: z.string(), en: z.string() }),
   metric: z.enum(['totalCaptures', 'distinctEntries', 'rarityCount', 'cities', 'streakDays']),
   // The rarityCount metric counts captures of exactly this rarity. Null for every other metric.
-  rarityParam: z.literal([1, 2, 3, 4, 5]).nullable(),
+  rarityParam: z.literal(RARITIES).nullable(),
   target: z.int().positive(),
   illustration: z.enum(ILLUSTRATION_NAMES),
 });

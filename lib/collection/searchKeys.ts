@@ -1,12 +1,10 @@
 import { disassemble, getChoseong } from 'es-hangul';
 
-import { type Capture, getDisplayName } from '@/lib/captures/capture';
+import { type EntryNames, getDisplayName } from '@/lib/captures/capture';
 
 // Whitespace, and the dots that a Cheonjiin keypad shows while a vowel is half typed.
 const IGNORED_CHARACTERS = /[\s\u318D\u119E\u11A2]/g;
 const VOWEL_JAMO = /[ㅏ-ㅣ]/;
-
-type EntryNames = Pick<Capture, 'nameEn' | 'nameKo' | 'customName'>;
 
 type SearchPattern = { text: string; isInitialsOnly: boolean };
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import poolRows from '@/assets/data/daily-targets.json';
 import { ILLUSTRATION_NAMES } from '@/constants/illustrationNames';
+import { toDayNumber } from '@/lib/dates/localDates';
 
 const dailyTargetSchema = z.object({ labelId: z.int(), illustration: z.enum(ILLUSTRATION_NAMES) });
 const localDateSchema = z.iso.date();
@@ -20,7 +21,6 @@ export const STARTER_TARGETS: readonly DailyTarget[] = [
 
 const HOME_TARGET_COUNT = 2;
 const OUT_OF_HOME_TARGET_COUNT = 1;
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 // Days rotate through disjoint partitions of each pool, so a target cannot recur within PARTITION_COUNT
 // days and the selection needs no stored history.
@@ -28,24 +28,24 @@ const PARTITION_COUNT = 3;
 
 /** Returns two home targets, then one out-of-home target. localDate is YYYY-MM-DD. */
 export function getDailyTargets(localDate: string): DailyTarget[] {
-  const dayIndex = parseDayIndex(localDate);
+  const dayNumber = parseDayNumber(localDate);
   return [
-    ...selectTargets(DAILY_TARGET_POOLS.home, dayIndex, HOME_TARGET_COUNT),
-    ...selectTargets(DAILY_TARGET_POOLS.outOfHome, dayIndex, OUT_OF_HOME_TARGET_COUNT),
+    ...selectTargets(DAILY_TARGET_POOLS.home, dayNumber, HOME_TARGET_COUNT),
+    ...selectTargets(DAILY_TARGET_POOLS.outOfHome, dayNumber, OUT_OF_HOME_TARGET_COUNT),
   ];
 }
 
-function parseDayIndex(localDate: string): number {
+function parseDayNumber(localDate: string): number {
   if (!localDateSchema.safeParse(localDate).success) {
     throw new RangeError(`localDate is "${localDate}", expected a calendar date in YYYY-MM-DD format`);
   }
-  return Date.parse(`${localDate}T00:00:00Z`) / MS_PER_DAY;
+  return toDayNumber(localDate);
 }
 
-function selectTargets(pool: readonly DailyTarget[], dayIndex: number, targetCount: number): DailyTarget[] {
+function selectTargets(pool: readonly DailyTarget[], dayNumber: number, targetCount: number): DailyTarget[] {
   return pool
-    .filter((_, poolIndex) => (dayIndex - poolIndex) % PARTITION_COUNT === 0)
-    .map((target) => ({ target, sortKey: hashInteger(hashInteger(dayIndex) + target.labelId) }))
+    .filter((_, poolIndex) => (dayNumber - poolIndex) % PARTITION_COUNT === 0)
+    .map((target) => ({ target, sortKey: hashInteger(hashInteger(dayNumber) + target.labelId) }))
     .sort((left, right) => left.sortKey - right.sortKey)
     .slice(0, targetCount)
     .map(({ target }) => target);

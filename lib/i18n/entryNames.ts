@@ -1,9 +1,7 @@
-import { type Capture, getDisplayName } from '@/lib/captures/capture';
+import { type EntryNames, getDisplayName } from '@/lib/captures/capture';
 import type { Language } from '@/lib/i18n/language';
 import { findKoreanName } from '@/lib/labels/koreanNames';
 import { getLabel } from '@/lib/labels/labels';
-
-export type EntryNames = Pick<Capture, 'nameEn' | 'nameKo' | 'customName'>;
 
 /** The bundled names, for a label that has no capture to read them from. */
 export function getLabelNames(labelId: number): EntryNames {

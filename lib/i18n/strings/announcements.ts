@@ -10,7 +10,7 @@ export const announcementStrings = defineStrings({
     dailyTargetsCompleted: '오늘의 찾기 완료!',
     foundCount: (foundCount: number, targetCount: number) => `${targetCount}개 중 ${foundCount}개 찾았어요`,
     showNext: '다음 소식을 보여 줘요',
-    lateAchievements: (titles: string) => `업적 달성 · ${titles}`,
+    achievementsUnlocked: (titles: string) => `업적 달성! ${titles}`,
   },
   en: {
     levelReached: 'Level up',
@@ -21,6 +21,6 @@ export const announcementStrings = defineStrings({
     dailyTargetsCompleted: "Today's finds complete!",
     foundCount: (foundCount, targetCount) => `${foundCount} of ${targetCount} found`,
     showNext: 'Shows the next reward',
-    lateAchievements: (titles) => `Achievement unlocked · ${titles}`,
+    achievementsUnlocked: (titles) => `Achievement unlocked: ${titles}`,
   },
 });

@@ -1,7 +1,7 @@
 import { josa } from 'es-hangul';
 
 import { MAX_CUSTOM_NAME_LENGTH } from '@/constants/game';
-import type { EntryNames } from '@/lib/i18n/entryNames';
+import type { EntryNames } from '@/lib/captures/capture';
 import { formatCount, formatPercent } from '@/lib/i18n/formatCount';
 import { defineStrings } from '@/lib/i18n/language';
 
@@ -12,7 +12,6 @@ export const entryStrings = defineStrings({
     unknownPlace: '알 수 없는 장소',
     confidence: (ratio: number) => `확신도 ${formatPercent(ratio)}`,
     viewImage: '사진 크게 보기',
-    achievementsUnlocked: (titles: string) => `업적 달성! ${titles}`,
 
     rename: '이름 바꾸기',
     nameLabel: '이름',
@@ -57,7 +56,6 @@ export const entryStrings = defineStrings({
     unknownPlace: 'Unknown place',
     confidence: (ratio) => `${formatPercent(ratio)} confidence`,
     viewImage: 'View photo',
-    achievementsUnlocked: (titles) => `Achievement unlocked: ${titles}`,
 
     rename: 'Rename',
     nameLabel: 'Name',
