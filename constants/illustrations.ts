@@ -82,8 +82,6 @@ import worldMap from '@/assets/images/illustrations/world-map.webp';
 import zebra from '@/assets/images/illustrations/zebra.webp';
 import type { IllustrationName } from '@/constants/illustrationNames';
 
-export type { IllustrationName };
-
 export const ILLUSTRATIONS = {
   alarmClock,
   backpack,

@@ -1,4 +1,4 @@
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { sm: 10, md: 14, button: 18, card: 20, panel: 28, pill: 999 } as const;
 

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -15,11 +15,10 @@ type Props = {
   paths: ImagePaths;
   /** Uses imagePath instead of thumbPath when there is no cut-out. */
   isLarge?: boolean;
-  /** Defaults to filling the parent. */
-  style?: StyleProp<ViewStyle>;
 };
 
-export function CaptureImage({ paths, isLarge, style }: Props) {
+/** Fills its parent. */
+export function CaptureImage({ paths, isLarge }: Props) {
   const { imageStore } = useServices();
   const strings = useStrings(commonStrings);
   // A file name instead of a boolean, so that a recycled list cell does not inherit the failure.
@@ -29,7 +28,7 @@ export function CaptureImage({ paths, isLarge, style }: Props) {
 
   if (fileName === null || fileName === failedFileName) {
     return (
-      <View accessible role="img" aria-label={strings.missingImage} style={[styles.container, style]}>
+      <View accessible role="img" aria-label={strings.missingImage} style={styles.container}>
         <View style={[styles.frame, styles.placeholder]}>
           <Icon name="image-outline" size={isLarge ? 56 : 22} color="textSecondary" />
           {isLarge && (
@@ -43,7 +42,7 @@ export function CaptureImage({ paths, isLarge, style }: Props) {
   }
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <View style={isCutOut ? styles.fill : [styles.frame, styles.border, isLarge && styles.largeBorder]}>
         <Image
           alt=""

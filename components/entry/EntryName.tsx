@@ -10,7 +10,6 @@ import { getSecondaryName } from '@/lib/i18n/entryNames';
 type Props = {
   names: EntryNames;
   variant: TextVariant;
-  secondaryVariant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
   numberOfLines?: number;
@@ -18,7 +17,7 @@ type Props = {
 };
 
 /** The display name, above the English name in the English interface. */
-export function EntryName({ names, variant, secondaryVariant = 'label', color, style, ...textProps }: Props) {
+export function EntryName({ names, variant, color, style, ...textProps }: Props) {
   const secondaryName = getSecondaryName(names, useLanguage());
 
   return (
@@ -27,7 +26,7 @@ export function EntryName({ names, variant, secondaryVariant = 'label', color, s
         {getDisplayName(names)}
       </AppText>
       {secondaryName !== null && (
-        <AppText variant={secondaryVariant} color="textSecondary" {...textProps}>
+        <AppText variant="label" color="textSecondary" {...textProps}>
           {secondaryName}
         </AppText>
       )}

@@ -17,16 +17,14 @@ type Props = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
-  isDisabled?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, variant = 'light', isDisabled }: Props) {
+export function IconButton({ icon, label, onPress, variant = 'light' }: Props) {
   const { background, content } = VARIANTS[variant];
 
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors[background] }]}
     >

@@ -15,6 +15,5 @@ const achievementSchema = z.object({
 });
 
 export type Achievement = z.infer<typeof achievementSchema>;
-export type AchievementMetric = Achievement['metric'];
 
 export const ACHIEVEMENTS: readonly Achievement[] = z.array(achievementSchema).parse(achievementRows);

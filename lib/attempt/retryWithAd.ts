@@ -5,7 +5,7 @@ import { AD_REQUEST, type AdService } from '@/lib/services/ads';
 import { logError } from '@/lib/utilities/logError';
 import { rejectAfterTimeout } from '@/lib/utilities/timers';
 
-export const AD_LOAD_TIMEOUT_MS = 10_000;
+const AD_LOAD_TIMEOUT_MS = 10_000;
 
 /** Throws again when the ad rewards. Without a reward the retry stays available. */
 export async function retryWithAd(context: AttemptContext): Promise<void> {

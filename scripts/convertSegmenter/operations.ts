@@ -89,7 +89,7 @@ function convertConvolution(
 }
 
 /** Reorders convolution weights from ONNX's OIHW to TFLite's OHWI. */
-export function transposeToChannelsLast({ dimensions, values }: OnnxConstant): OnnxConstant {
+function transposeToChannelsLast({ dimensions, values }: OnnxConstant): OnnxConstant {
   const [outputCount = 1, inputCount = 1, height = 1, width = 1] = dimensions;
   const tapCount = height * width;
   const transposedValues = new Float32Array(values.length);
