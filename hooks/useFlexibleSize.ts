@@ -10,7 +10,7 @@ type Options = {
   maxSize: number;
 };
 
-/** The edge of the largest square picture that leaves `reservedHeight` of the safe area free. */
+/** The edge of the largest square that leaves `reservedHeight` of the safe area free. */
 export function useFlexibleSize({ reservedHeight, minSize, maxSize }: Options): number {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();

@@ -34,7 +34,7 @@ export function createAttemptController(
     store.dispatchEvent(attempt.id, { type: 'candidatesTranslated', candidates });
   }
 
-  /** Called when the capture screen closes. Keeps the attempt only when something would be lost with it. */
+  /** Called when the capture screen closes. Discards the attempt unless isResumable. */
   function leaveAttempt(): void {
     const attempt = store.getAttempt();
     if (attempt && isResumable(attempt))

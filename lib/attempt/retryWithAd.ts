@@ -7,7 +7,7 @@ import { rejectAfterTimeout } from '@/lib/utilities/timers';
 
 const AD_LOAD_TIMEOUT_MS = 10_000;
 
-/** Throws again when the ad rewards. Without a reward the retry stays available. */
+/** Calls throwCapsule when the ad grants its reward. Without a reward the retry stays available. */
 export async function retryWithAd(context: AttemptContext): Promise<void> {
   const { services, store } = context;
   const attempt = store.getAttempt();

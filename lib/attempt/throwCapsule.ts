@@ -64,6 +64,6 @@ async function showSaveResult(context: AttemptContext, attemptId: string, result
   if (store.dispatchEvent(attemptId, { type: 'revealed', isNewEntry: result.isNewEntry, announcements })) {
     services.haptics.play('impact');
   }
-  // After the reveal, because a city achievement announced during the wobbles would give the result away.
+  // After the reveal, because a city achievement announced during the wobbles would disclose the outcome.
   context.onCityAchievements(await lookUpCaptureCity(services, result.capture.id));
 }

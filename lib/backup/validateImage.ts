@@ -23,7 +23,7 @@ export async function validateImage(
     assertImageComplete(image);
     return { longEdge, thumbnail: await imageResizer.createJpeg(image, { maxEdge: THUMBNAIL_MAX_EDGE }) };
   } catch (error) {
-    // On a phone the resizer writes temporary files, so a full disk fails a sound image.
+    // On a phone the resizer writes temporary files, so a full disk also rejects a valid image.
     if (isStorageFullError(error, imageStore.getAvailableBytes())) throw error;
     throw new InvalidBackupError('damagedImage', `image cannot be decoded: ${String(error)}`);
   }

@@ -112,7 +112,7 @@ async function writeImages(services: WriterServices, write: WriteText, task: Tas
   return { captureCount, missingImageCount: incompleteIds.size };
 }
 
-/** Resolves to null for an image that a restore would refuse, since it would take the whole file with it. */
+/** Resolves to null for an image that a restore would refuse, since that refusal applies to the whole file. */
 async function readValidImage(
   services: WriterServices,
   section: ImageSection,

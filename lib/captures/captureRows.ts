@@ -9,7 +9,8 @@ import { captures, cities, days, entries, streaks } from '@/lib/database/schema'
 import { getLocalDate } from '@/lib/dates/timestamps';
 import { normalizeCityName } from '@/lib/location/cities';
 
-// Every function here keeps the summary tables in step. Call it inside a transaction, then updateAchievements.
+// Every function here that writes also updates the summary tables.
+// Call it inside a transaction, followed by updateAchievements.
 
 const CAPTURE_PLACEHOLDERS = {
   id: sql.placeholder('id'),

@@ -19,14 +19,14 @@ import { rejectAfterTimeout } from '@/lib/utilities/timers';
 /** Per opening of an entry, because geocoders limit the request rate. The next opening continues. */
 export const MAX_CITY_LOOKUP_COUNT = 20;
 
-/** Without it, one request that never settles would hold up every later lookup. */
+/** Without it, one request that never settles would block every later lookup. */
 export const CITY_LOOKUP_TIMEOUT_MS = 10_000;
 
 type CityServices = Pick<AppServices, 'database' | 'location' | 'analytics' | 'clock'>;
 
 const getLookupState = memoizeByDatabase(() => ({
   lock: new Mutex(),
-  // Skipped until the next launch, so that captures made at sea do not use up every entry's lookups.
+  // Skipped until the next launch, so that coordinates with no address do not exhaust MAX_CITY_LOOKUP_COUNT.
   idsWithoutAddress: new Set<string>(),
 }));
 

@@ -10,7 +10,7 @@ export async function readOnboardingStep(flagStore: FlagStore): Promise<Onboardi
     if (await flagStore.getFlag('locationPromptShown')) return 'done';
     return (await flagStore.getFlag('cameraPromptShown')) ? 'location' : 'camera';
   } catch (error) {
-    // Unreadable flags must not keep the player from the collection.
+    // A read error repeats onboarding instead of failing start-up.
     logError(error);
     return 'camera';
   }

@@ -5,7 +5,7 @@ import { updateTranslations } from '@/lib/translation/updateTranslations';
 import { logError } from '@/lib/utilities/logError';
 
 /**
- * Finishes what the previous run left undone. Call it once, after the first paint. It needs the open
+ * Deletes leftover files and resumes translation. Call it once, after the first paint. It needs the open
  * database, so no file is deleted when the database failed to open.
  */
 export async function recoverAfterStartup(

@@ -26,7 +26,7 @@ type Props = { candidate: AttemptCandidate; phase: PhaseNamed<'throwing' | 'lock
 export function WobblePanel({ candidate, phase }: Props) {
   const strings = useStrings(captureStrings);
   const litDotCount = phase.name === 'throwing' ? phase.startedWobbleCount : MAX_WOBBLE_COUNT;
-  // The result is seconds away, so the back button is ignored instead of hiding it.
+  // Ignores the back button, which would close the screen just before the outcome shows.
   useBackButton(() => {});
 
   return (

@@ -35,7 +35,7 @@ const prepareQueries = memoizeByDatabase((connection) => ({
     .prepare(),
 }));
 
-/** Adds `countDelta` to the day's count and keeps the streaks in step. Call inside a transaction. */
+/** Adds `countDelta` to the day's count and updates the streaks. Call inside a transaction. */
 export function updateDay(database: Database, localDate: string, countDelta: number): void {
   const queries = prepareQueries(database);
   const { captureCount } = queries.addToCount.get({ localDate, countDelta });
