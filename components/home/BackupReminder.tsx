@@ -8,16 +8,28 @@ import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/layout';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
+import { useShowToast } from '@/hooks/useShowToast';
 import { useStrings } from '@/hooks/useStrings';
 import { dismissBackupReminder, getBackupStatus, shouldShowBackupReminder } from '@/lib/backup/backupStatus';
 import { homeStrings } from '@/lib/i18n/strings/home';
+import { settingsStrings } from '@/lib/i18n/strings/settings';
 
 export function BackupReminder() {
+  return useQuery(shouldShowBackupReminder) ? <ReminderCard /> : null;
+}
+
+/** A separate component, so that the count is not queried while the reminder is hidden. */
+function ReminderCard() {
   const services = useServices();
   const strings = useStrings(homeStrings);
-  const isVisible = useQuery(shouldShowBackupReminder);
+  const { saveFailures } = useStrings(settingsStrings);
+  const showToast = useShowToast();
   const { newerCaptureCount } = useQuery(getBackupStatus);
-  if (!isVisible) return null;
+
+  function dismissReminder(): void {
+    const { status } = dismissBackupReminder(services);
+    if (status !== 'updated') showToast(saveFailures[status]);
+  }
 
   return (
     <Card style={styles.card}>
@@ -32,7 +44,7 @@ export function BackupReminder() {
         icon="close"
         variant="plain"
         label={strings.dismissBackupReminder}
-        onPress={() => dismissBackupReminder(services)}
+        onPress={dismissReminder}
       />
     </Card>
   );

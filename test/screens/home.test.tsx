@@ -94,6 +94,15 @@ describe('the backup reminder', () => {
 
     expect(screen.queryByText(/not backed up/)).not.toBeOnTheScreen();
   });
+
+  it('shows an error when the dismissal cannot be stored', async () => {
+    const { services } = await renderWithCaptures('/', repeatSeed(20));
+    services.disk.fault = 'diskFull';
+
+    await pressButton('Dismiss backup reminder');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Not enough space, setting not changed');
+  });
 });
 
 describe('the banner', () => {
