@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pickBackupFile } from '@/test/support/backupActions';
+import { pickBackupFile, typeResetWord } from '@/test/support/backupActions';
 import { createBackupDocument, createCommentedJpeg, readCollection } from '@/test/support/backups';
 import { repeatSeed } from '@/test/support/captures';
 import { readStorageSnapshot } from '@/test/support/expectConsistentStorage';
@@ -12,11 +12,6 @@ const SEEDS = [
   ...repeatSeed(9, { customName: '아침 컵', lat: 37.5, lng: 127, city: '서울' }),
   { labelId: PANDA_LABEL_ID, image: createCommentedJpeg(Uint8Array.of(1)), cutOutImage: null },
 ];
-
-async function typeResetWord(text: string): Promise<void> {
-  await pressButton('Reset all data');
-  await userEvent.type(screen.getByLabelText('Type RESET in capital letters'), text);
-}
 
 it('returns all captures, images and achievements after backup, reset and restore with replace', async () => {
   const { services } = await renderWithCaptures('/settings', SEEDS);

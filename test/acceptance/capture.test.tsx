@@ -1,22 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { catchObject, missObject, photographFromCamera } from '@/test/support/captureFlow';
-import { repeatSeed, seedCaptures } from '@/test/support/captures';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows, repeatSeed, seedCaptures } from '@/test/support/captures';
 import { pressButton } from '@/test/support/interactions';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { renderApp } from '@/test/support/renderApp';
-import { createTestAppServices } from '@/test/support/services';
-
-async function createFreshInstall() {
-  const services = await createTestAppServices();
-  services.flagStore.flags.clear();
-  services.camera.permission.status = 'requestable';
-  return services;
-}
+import { createFirstLaunchServices, createTestAppServices } from '@/test/support/services';
 
 describe('a fresh install that denies the camera', () => {
   it('shows the blocking panel with "Open settings"', async () => {
-    const services = await createFreshInstall();
+    const services = await createFirstLaunchServices();
     services.camera.permission.promptResult = 'blocked';
     await renderApp({ services });
 
@@ -26,7 +19,7 @@ describe('a fresh install that denies the camera', () => {
   });
 
   it('cannot open the camera', async () => {
-    const services = await createFreshInstall();
+    const services = await createFirstLaunchServices();
     services.camera.permission.promptResult = 'blocked';
     await renderApp({ services });
     await pressButton('Allow camera and start');
@@ -41,7 +34,7 @@ describe('a fresh install that denies the camera', () => {
 });
 
 it('saves a mug without coordinates on a fresh install that denies location', async () => {
-  const services = await createFreshInstall();
+  const services = await createFirstLaunchServices();
   services.location.permission.promptResult = 'blocked';
   await renderApp({ services });
   await pressButton('Allow camera and start');
@@ -54,7 +47,7 @@ it('saves a mug without coordinates on a fresh install that denies location', as
   await screen.findByText('Pop! Caught it');
   expect(readCaptureRows(services.database)).toMatchObject([
     {
-      labelId: 504,
+      labelId: MUG_LABEL_ID,
       nameEn: 'coffee mug',
       nameKo: '머그잔',
       rarity: 1,
@@ -68,7 +61,7 @@ it('saves a mug without coordinates on a fresh install that denies location', as
 
 it('shows the recognition error and creates no record below confidence 0.30', async () => {
   const services = await createTestAppServices();
-  services.recognizer.candidates = [{ labelId: 504, confidence: 0.29 }];
+  services.recognizer.candidates = [{ labelId: MUG_LABEL_ID, confidence: 0.29 }];
 
   await photographFromCamera(services);
 

@@ -5,6 +5,7 @@ import { getLabel } from '@/lib/labels/labels';
 import { photographFromCamera } from '@/test/support/captureFlow';
 import { seedCapture } from '@/test/support/captures';
 import { pressButton, pressButtonFiveTimes } from '@/test/support/interactions';
+import { BANANA_LABEL_ID } from '@/test/support/labelIds';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestAppServices } from '@/test/support/services';
 
@@ -148,12 +149,12 @@ it('keeps a recognition that finishes after the player has left, without opening
 
 it('opens the entry of the latest capture from the corner', async () => {
   const services = await createTestAppServices();
-  await seedCapture(services, { labelId: 954 });
+  await seedCapture(services, { labelId: BANANA_LABEL_ID });
   await renderApp({ services, initialUrl: '/camera' });
 
   await pressButton(/Latest catch, 바나나/);
 
-  expect(screen).toHavePathname('/entry/954');
+  expect(screen).toHavePathname(`/entry/${BANANA_LABEL_ID}`);
 });
 
 it('names the next daily target that is still to be found', async () => {

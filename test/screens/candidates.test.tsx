@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAILING_RANDOM_VALUE, photographFromCamera } from '@/test/support/captureFlow';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows } from '@/test/support/captures';
 import { pressButton } from '@/test/support/interactions';
+import { MUG_LABEL_ID, SHOE_LABEL_ID, TEDDY_BEAR_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices } from '@/test/support/services';
 
 async function photographAmbiguousObject() {
   const services = await createTestAppServices();
   services.recognizer.candidates = [
-    { labelId: 504, confidence: 0.6 },
-    { labelId: 850, confidence: 0.1 },
-    { labelId: 770, confidence: 0.09 },
+    { labelId: MUG_LABEL_ID, confidence: 0.6 },
+    { labelId: TEDDY_BEAR_LABEL_ID, confidence: 0.1 },
+    { labelId: SHOE_LABEL_ID, confidence: 0.09 },
   ];
   await photographFromCamera(services);
   return services;
@@ -42,7 +43,9 @@ it('saves the chosen candidate with its own confidence', async () => {
   await pressButton('Throw');
 
   await screen.findByText('Pop! Caught it');
-  expect(readCaptureRows(services.database)).toMatchObject([{ labelId: 850, rarity: 3, confidence: 0.1 }]);
+  expect(readCaptureRows(services.database)).toMatchObject([
+    { labelId: TEDDY_BEAR_LABEL_ID, rarity: 3, confidence: 0.1 },
+  ]);
 });
 
 it('returns to the camera on "Retake"', async () => {

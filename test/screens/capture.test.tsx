@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import { catchObject, missObject, photographFromCamera } from '@/test/support/captureFlow';
-import { seedCapture, seedCaptures } from '@/test/support/captures';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows, seedCapture, seedCaptures } from '@/test/support/captures';
 import { pressButton, pressButtonFiveTimes } from '@/test/support/interactions';
+import { BANANA_LABEL_ID, TEDDY_BEAR_LABEL_ID } from '@/test/support/labelIds';
 import { renderApp } from '@/test/support/renderApp';
 import { renderWithCaptures } from '@/test/support/renderWithCaptures';
 import { createTestAppServices } from '@/test/support/services';
@@ -13,7 +13,7 @@ import { createTestAppServices } from '@/test/support/services';
 describe('before the throw', () => {
   it('shows both names, the rarity and the true chance', async () => {
     const services = await createTestAppServices();
-    services.recognizer.candidates = [{ labelId: 850, confidence: 0.9 }];
+    services.recognizer.candidates = [{ labelId: TEDDY_BEAR_LABEL_ID, confidence: 0.9 }];
 
     await photographFromCamera(services);
 
@@ -107,7 +107,7 @@ describe('the reveal', () => {
   });
 
   it('shows the catch in a book whose search would have hidden it', async () => {
-    await renderWithCaptures('/collection', [{ labelId: 954 }]);
+    await renderWithCaptures('/collection', [{ labelId: BANANA_LABEL_ID }]);
     fireEvent.changeText(await screen.findByLabelText('Search by name'), 'banana');
     for (const name of ['Camera', 'Take photo', 'Throw']) await pressButton(name);
 

@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import { getDailyTargets } from '@/lib/dailyTargets/dailyTargets';
 import { repeatSeed } from '@/test/support/captures';
 import { getButtonLabels, pressButton } from '@/test/support/interactions';
+import { BANANA_LABEL_ID, MUG_LABEL_ID, SHOE_LABEL_ID, TEDDY_BEAR_LABEL_ID } from '@/test/support/labelIds';
 import { renderApp } from '@/test/support/renderApp';
 import { renderWithCaptures } from '@/test/support/renderWithCaptures';
 import { createTestAppServices } from '@/test/support/services';
@@ -17,7 +18,11 @@ it('suggests three first objects while the book is empty', async () => {
 });
 
 it('counts captures per rarity', async () => {
-  await renderWithCaptures('/', [{ labelId: 504 }, { labelId: 504 }, { labelId: 850 }]);
+  await renderWithCaptures('/', [
+    { labelId: MUG_LABEL_ID },
+    { labelId: MUG_LABEL_ID },
+    { labelId: TEDDY_BEAR_LABEL_ID },
+  ]);
 
   expect(screen.getByLabelText('Common, 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Rare, 1')).toBeOnTheScreen();
@@ -26,7 +31,7 @@ it('counts captures per rarity', async () => {
 it('shows the last three captures, newest first', async () => {
   await renderWithCaptures(
     '/',
-    [504, 954, 850, 770].map((labelId, index) => ({
+    [MUG_LABEL_ID, BANANA_LABEL_ID, TEDDY_BEAR_LABEL_ID, SHOE_LABEL_ID].map((labelId, index) => ({
       labelId,
       capturedAt: `2027-01-0${index + 1}T12:00:00.000+09:00`,
     })),
@@ -40,7 +45,7 @@ it('shows the last three captures, newest first', async () => {
 });
 
 it('shows the level and the entries left to the next one', async () => {
-  await renderWithCaptures('/', [{ labelId: 504 }, { labelId: 954 }]);
+  await renderWithCaptures('/', [{ labelId: MUG_LABEL_ID }, { labelId: BANANA_LABEL_ID }]);
 
   expect(screen.getByText('Lv.1 Budding Collector')).toBeOnTheScreen();
   expect(screen.getByText('2 entries · 1 to next level')).toBeOnTheScreen();

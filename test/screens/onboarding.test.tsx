@@ -3,12 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { getSettings } from '@/lib/settings/settings';
 import { pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
-import { createTestAppServices } from '@/test/support/services';
+import { createFirstLaunchServices } from '@/test/support/services';
 
 async function renderFirstLaunch(initialUrl = '/') {
-  const services = await createTestAppServices();
-  services.flagStore.flags.clear();
-  services.camera.permission.status = 'requestable';
+  const services = await createFirstLaunchServices();
   await renderApp({ services, initialUrl });
   return services;
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { photographFromCamera } from '@/test/support/captureFlow';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows } from '@/test/support/captures';
 import { pressButton } from '@/test/support/interactions';
 import { createTestAppServices } from '@/test/support/services';
 

@@ -1,3 +1,5 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
 import { encodeFile } from '@/test/support/backups';
 import { pressButton } from '@/test/support/interactions';
 import type { TestServices } from '@/test/support/services';
@@ -9,6 +11,12 @@ export async function pickBackupFile(
 ): Promise<void> {
   services.filePicker.file = encodeFile(content);
   await pressButton('Restore');
+}
+
+/** Opens the reset dialog in Settings and types `text` into its confirmation field. */
+export async function typeResetWord(text: string): Promise<void> {
+  await pressButton('Reset all data');
+  await userEvent.type(screen.getByLabelText('Type RESET in capital letters'), text);
 }
 
 /** Holds every image decode, and so any backup or restore, until the returned function is called. */

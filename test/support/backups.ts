@@ -1,16 +1,14 @@
 import { fromByteArray } from 'base64-js';
 
-import type { CaptureSeed } from '@/dev/demo/seedCaptures';
 import { SMALL_JPEG } from '@/dev/fakes/images';
 import { getAchievementStates } from '@/lib/achievements/achievementStates';
 import type { RestoreMode } from '@/lib/backup/applyBackup';
 import { createBackup } from '@/lib/backup/createBackup';
 import { restoreBackup, type RestoreOptions, type RestoreResult } from '@/lib/backup/restoreBackup';
 import type { TaskOptions } from '@/lib/backup/task';
-import { seedCaptures } from '@/test/support/captures';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows } from '@/test/support/captures';
 import { MUG_LABEL_ID } from '@/test/support/labelIds';
-import { createTestAppServices, type TestAppServices } from '@/test/support/services';
+import type { TestAppServices } from '@/test/support/services';
 
 export const TASK_OPTIONS: TaskOptions = { signal: new AbortController().signal, onProgress() {} };
 
@@ -76,12 +74,6 @@ export function createCommentedJpeg(comment: Uint8Array): Uint8Array {
     ...comment,
     ...SMALL_JPEG.subarray(2),
   ]);
-}
-
-export async function createSeededServices(seeds: CaptureSeed[]): Promise<TestAppServices> {
-  const services = await createTestAppServices();
-  await seedCaptures(services, seeds);
-  return services;
 }
 
 export async function restoreFile(

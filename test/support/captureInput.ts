@@ -1,7 +1,7 @@
 import { SMALL_JPEG, SMALL_PNG, SMALL_WEBP } from '@/dev/fakes/images';
-import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { type CaptureInput, saveCapture, type SavedCapture } from '@/lib/captures/saveCapture';
 import { createTimestamp } from '@/lib/dates/timestamps';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import type { TestAppServices } from '@/test/support/services';
 
 /** Omitted fields describe a coffee mug with a cut-out, captured now, with no location. */

@@ -1,5 +1,8 @@
 import { type CaptureSeed, seedCaptures, type SeedServices } from '@/dev/demo/seedCaptures';
 import type { Capture } from '@/lib/captures/capture';
+import type { Database } from '@/lib/database/database';
+import { captures } from '@/lib/database/schema';
+import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
 export { seedCaptures };
 
@@ -11,4 +14,18 @@ export async function seedCapture(services: SeedServices, seed: CaptureSeed = {}
 
 export function repeatSeed(captureCount: number, seed: CaptureSeed = {}): CaptureSeed[] {
   return Array.from({ length: captureCount }, () => seed);
+}
+
+export async function createSeededServices(seeds: CaptureSeed[]): Promise<TestAppServices> {
+  const services = await createTestAppServices();
+  await seedCaptures(services, seeds);
+  return services;
+}
+
+/** Every capture row, newest first. */
+export function readCaptureRows(database: Database): Capture[] {
+  const rows = database.sql.select().from(captures).all();
+  return rows.sort(
+    (first, second) => second.capturedTime - first.capturedTime || (first.id < second.id ? 1 : -1),
+  );
 }

@@ -5,11 +5,11 @@ import type { Capture } from '@/lib/captures/capture';
 import { getCollectionLabelIds } from '@/lib/collection/collectionQueries';
 import { getEntry, getEntryCapture } from '@/lib/collection/entryQueries';
 import type { Database } from '@/lib/database/database';
-import { captures } from '@/lib/database/schema';
 import { addDays } from '@/lib/dates/localDates';
 import { getHistoryCapture, getHistoryItems } from '@/lib/history/historyQueries';
 import { getStats } from '@/lib/stats/statsQueries';
 import { getLongestStreak } from '@/lib/stats/streaks';
+import { readCaptureRows } from '@/test/support/captures';
 
 // The expected values come from the capture rows alone, by the simplest computation, never from a summary table.
 
@@ -107,14 +107,6 @@ function expectAchievements(database: Database, rows: Capture[]): void {
     expect({ id, progress }).toEqual({ id, progress: Math.min(target, calculateMetric(rows, achievement)) });
     if (progress === target) expect({ id, unlockedAt }).toEqual({ id, unlockedAt: expect.any(String) });
   }
-}
-
-/** Every capture row, newest first. */
-export function readCaptureRows(database: Database): Capture[] {
-  const rows = database.sql.select().from(captures).all();
-  return rows.sort(
-    (first, second) => second.capturedTime - first.capturedTime || (first.id < second.id ? 1 : -1),
-  );
 }
 
 /** Asserts that the book, the history, the stats and the achievements agree with the capture rows. */

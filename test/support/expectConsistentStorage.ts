@@ -1,7 +1,8 @@
 import { getFileNames } from '@/lib/captures/captureImages';
 import * as schema from '@/lib/database/schema';
 import { recoverAfterStartup } from '@/lib/startup/recoverAfterStartup';
-import { expectConsistentReadModels, readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows } from '@/test/support/captures';
+import { expectConsistentReadModels } from '@/test/support/expectConsistentReadModels';
 import { reopenServices, type TestAppServices, type TestServices } from '@/test/support/services';
 
 /** Every row of every table and every image's bytes, for comparison before and after a fault. */

@@ -29,6 +29,14 @@ export async function createTestAppServices<Overrides extends Partial<Services> 
   return Object.assign(services, { database: await openDatabase(services.openSqlDatabase()) });
 }
 
+/** A fresh install: onboarding is not done and the camera permission has not been requested. */
+export async function createFirstLaunchServices(): Promise<TestAppServices> {
+  const services = await createTestAppServices();
+  services.flagStore.flags.clear();
+  services.camera.permission.status = 'requestable';
+  return services;
+}
+
 /** A relaunch: the disk works again, and the stored files and rows are opened anew. */
 export async function reopenServices(services: TestServices): Promise<TestAppServices> {
   services.disk.clearFaults();

@@ -2,8 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { updateSettings } from '@/lib/settings/settings';
 import { pauseImageDecoding } from '@/test/support/backupActions';
-import { createSeededServices } from '@/test/support/backups';
-import { repeatSeed } from '@/test/support/captures';
+import { createSeededServices, repeatSeed } from '@/test/support/captures';
 import { pressButton, pressButtonFiveTimes } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { renderWithCaptures } from '@/test/support/renderWithCaptures';

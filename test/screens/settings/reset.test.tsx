@@ -1,14 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getStats } from '@/lib/stats/statsQueries';
+import { typeResetWord } from '@/test/support/backupActions';
 import { repeatSeed } from '@/test/support/captures';
 import { pressButton, pressButtonFiveTimes } from '@/test/support/interactions';
 import { renderWithCaptures } from '@/test/support/renderWithCaptures';
 
 async function openResetDialog(text: string) {
   const { services } = await renderWithCaptures('/settings', repeatSeed(3));
-  await pressButton('Reset all data');
-  await userEvent.type(screen.getByLabelText('Type RESET in capital letters'), text);
+  await typeResetWord(text);
   return services;
 }
 

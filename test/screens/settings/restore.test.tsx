@@ -7,7 +7,7 @@ import { readStorageSnapshot } from '@/test/support/expectConsistentStorage';
 import { pressButton, pressButtonFiveTimes } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { renderWithCaptures } from '@/test/support/renderWithCaptures';
-import { createTestAppServices } from '@/test/support/services';
+import { createFirstLaunchServices } from '@/test/support/services';
 
 const DOCUMENT = createBackupDocument();
 
@@ -126,9 +126,7 @@ it('names the cause of a refusal and lets the user choose another file', async (
 });
 
 it('restores from first launch and continues to Home', async () => {
-  const services = await createTestAppServices();
-  services.flagStore.flags.clear();
-  services.camera.permission.status = 'requestable';
+  const services = await createFirstLaunchServices();
   services.filePicker.file = encodeFile(DOCUMENT);
   const app = await renderApp({ services });
 

@@ -1,5 +1,6 @@
 import { SMALL_JPEG } from '@/dev/fakes/images';
 import { PHOTO_TIMEOUT_MS, photographObject } from '@/lib/attempt/photographObject';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices } from '@/test/support/services';
 import { photographAttempt, takeTestPhoto } from '@/test/unit/attempt/attemptSetup';
 
@@ -7,14 +8,14 @@ afterEach(() => jest.useRealTimers());
 
 it('accepts a confidence of exactly 0.30', async () => {
   const services = await createTestAppServices();
-  services.recognizer.candidates = [{ labelId: 504, confidence: 0.3 }];
+  services.recognizer.candidates = [{ labelId: MUG_LABEL_ID, confidence: 0.3 }];
 
   expect((await takeTestPhoto(services)).status).toBe('recognized');
 });
 
 it('refuses a confidence just below 0.30', async () => {
   const services = await createTestAppServices();
-  services.recognizer.candidates = [{ labelId: 504, confidence: 0.299 }];
+  services.recognizer.candidates = [{ labelId: MUG_LABEL_ID, confidence: 0.299 }];
 
   expect(await takeTestPhoto(services)).toEqual({ status: 'unrecognized' });
 });
@@ -51,7 +52,7 @@ it('reports a camera error when the photo never arrives', async () => {
 
 it('reports a model error when the confidence is NaN', async () => {
   const services = await createTestAppServices();
-  services.recognizer.candidates = [{ labelId: 504, confidence: NaN }];
+  services.recognizer.candidates = [{ labelId: MUG_LABEL_ID, confidence: NaN }];
 
   expect(await takeTestPhoto(services)).toEqual({ status: 'modelError' });
 });

@@ -1,5 +1,5 @@
 import { LATE_REWARD_DELAY_MS } from '@/dev/fakes/ads';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows } from '@/test/support/captures';
 import { createReadyAttempt, photographAttempt } from '@/test/unit/attempt/attemptSetup';
 
 afterEach(() => jest.useRealTimers());

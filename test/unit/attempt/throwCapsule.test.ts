@@ -1,7 +1,8 @@
 import { LOCATION_TIMEOUT_MS } from '@/constants/game';
 import { getFileNames } from '@/lib/captures/captureImages';
 import { enableLocation } from '@/lib/settings/enableLocation';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows } from '@/test/support/captures';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createReadyAttempt, photographAttempt, takeTestPhoto } from '@/test/unit/attempt/attemptSetup';
 
 afterEach(() => jest.useRealTimers());
@@ -149,7 +150,7 @@ it("leaves only the saved captures' files after 50 refused, abandoned and caught
   const { services, controller } = await createReadyAttempt();
 
   for (let shotIndex = 0; shotIndex < 50; shotIndex++) {
-    services.recognizer.candidates = [{ labelId: 504, confidence: shotIndex % 3 === 0 ? 0.1 : 0.9 }];
+    services.recognizer.candidates = [{ labelId: MUG_LABEL_ID, confidence: shotIndex % 3 === 0 ? 0.1 : 0.9 }];
     services.random.value = shotIndex % 3 === 1 ? 0.99 : 0;
     const result = await takeTestPhoto(services);
     if (result.status === 'recognized') controller.startAttempt(result.attempt);

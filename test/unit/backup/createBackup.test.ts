@@ -7,14 +7,13 @@ import { deleteCapture } from '@/lib/captures/deleteCapture';
 import {
   createBackupFile,
   createCommentedJpeg,
-  createSeededServices,
   getCaptureId,
   JPEG_BASE64,
   readCollection,
   restoreFile,
   TASK_OPTIONS,
 } from '@/test/support/backups';
-import { repeatSeed, seedCapture } from '@/test/support/captures';
+import { createSeededServices, repeatSeed, seedCapture } from '@/test/support/captures';
 import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices } from '@/test/support/services';
 

@@ -3,12 +3,12 @@ import { resetData } from '@/lib/reset/resetData';
 import {
   createBackupFile,
   createCommentedJpeg,
-  createSeededServices,
   getCaptureId,
   readCollection,
   restoreFile,
   TASK_OPTIONS,
 } from '@/test/support/backups';
+import { createSeededServices } from '@/test/support/captures';
 import { DISK_FAULTS, type Operation, runWithEachFault } from '@/test/support/diskFaults';
 import { expectConsistentStorage, readStorageSnapshot } from '@/test/support/expectConsistentStorage';
 import { PANDA_LABEL_ID } from '@/test/support/labelIds';

@@ -8,7 +8,7 @@ import { SMALL_JPEG } from '@/dev/fakes/images';
 import { renderImage } from '@/lib/recognition/skiaResources';
 import { createNodeImageResizer, loadSkia } from '@/scripts/support/nodeSkia';
 import { createBackupCapture, createBackupDocument, getCaptureId, restoreFile } from '@/test/support/backups';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows } from '@/test/support/captures';
 import { createTestAppServices } from '@/test/support/services';
 
 const JPEG_SCAN_MARKER = 0xda;

@@ -5,11 +5,11 @@ import type { RefusalReason } from '@/lib/backup/invalidBackupError';
 import {
   createBackupCapture,
   createBackupDocument,
-  createSeededServices,
   getCaptureId,
   JPEG_BASE64,
   restoreFile,
 } from '@/test/support/backups';
+import { createSeededServices } from '@/test/support/captures';
 import { readStorageSnapshot } from '@/test/support/expectConsistentStorage';
 
 const DOCUMENT = createBackupDocument();

@@ -1,12 +1,8 @@
 import { lookUpCaptureCity } from '@/lib/location/cityLookup';
 import { resetData } from '@/lib/reset/resetData';
 import { updateTranslations } from '@/lib/translation/updateTranslations';
-import {
-  createBackupDocument,
-  createSeededServices,
-  getCaptureId,
-  restoreFile,
-} from '@/test/support/backups';
+import { createBackupDocument, getCaptureId, restoreFile } from '@/test/support/backups';
+import { createSeededServices } from '@/test/support/captures';
 import { readStorageSnapshot } from '@/test/support/expectConsistentStorage';
 import type { TestAppServices } from '@/test/support/services';
 

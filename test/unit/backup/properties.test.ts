@@ -6,11 +6,11 @@ import { formatTimestamp } from '@/lib/dates/timestamps';
 import {
   createBackupFile,
   createCommentedJpeg,
-  createSeededServices,
   getCaptureId,
   readCollection,
   restoreFile,
 } from '@/test/support/backups';
+import { createSeededServices } from '@/test/support/captures';
 import { expectConsistentStorage, readStorageSnapshot } from '@/test/support/expectConsistentStorage';
 
 const PARAMETERS = { seed: 20270110, numRuns: 25 };

@@ -5,11 +5,11 @@ import {
   createBackupCapture,
   createBackupDocument,
   createBackupFile,
-  createSeededServices,
   getCaptureId,
   readCollection,
   restoreFile,
 } from '@/test/support/backups';
+import { createSeededServices } from '@/test/support/captures';
 import { readStorageSnapshot } from '@/test/support/expectConsistentStorage';
 import { PANDA_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';

@@ -8,7 +8,8 @@ import { openDatabase } from '@/lib/database/database';
 import { getSettings } from '@/lib/settings/settings';
 import { getCachedTranslation } from '@/lib/translation/translationCache';
 import { readCollection, restoreFile } from '@/test/support/backups';
-import { expectConsistentReadModels, readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows } from '@/test/support/captures';
+import { expectConsistentReadModels } from '@/test/support/expectConsistentReadModels';
 import { createTestAppServices } from '@/test/support/services';
 
 // Version 1 of the app wrote both files from one collection. Users have such files, so never regenerate them.

@@ -1,8 +1,7 @@
 import { CAPTURE_PAGE_SIZE, iterateCapturePages } from '@/lib/captures/captureQueries';
 import { deleteAllCaptures } from '@/lib/captures/captureRows';
 import { runInTransaction } from '@/lib/database/database';
-import { repeatSeed, seedCapture, seedCaptures } from '@/test/support/captures';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows, repeatSeed, seedCapture, seedCaptures } from '@/test/support/captures';
 import { readStorageSnapshot } from '@/test/support/expectConsistentStorage';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 

@@ -1,9 +1,9 @@
-import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { getFileNames } from '@/lib/captures/captureImages';
 import { deleteCapture } from '@/lib/captures/deleteCapture';
 import { getEntry } from '@/lib/collection/entryQueries';
 import { repeatSeed, seedCapture, seedCaptures } from '@/test/support/captures';
 import { expectConsistentStorage } from '@/test/support/expectConsistentStorage';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
 let services: TestAppServices;

@@ -1,8 +1,7 @@
-import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { getDisplayName } from '@/lib/captures/capture';
 import { renameEntry, validateCustomName } from '@/lib/captures/renameEntry';
-import { seedCapture, seedCaptures } from '@/test/support/captures';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows, seedCapture, seedCaptures } from '@/test/support/captures';
+import { BANANA_LABEL_ID, MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
 let services: TestAppServices;
@@ -35,7 +34,7 @@ it.each(['', '   ', '\u200b\u3164', 'a'.repeat(31)])(
 );
 
 it('renames every capture of the entry and no other', async () => {
-  await seedCaptures(services, [{ labelId: 954 }, {}, {}]);
+  await seedCaptures(services, [{ labelId: BANANA_LABEL_ID }, {}, {}]);
 
   renameEntry(services, MUG_LABEL_ID, "'; -- %");
 

@@ -1,6 +1,5 @@
 import { SMALL_JPEG, SMALL_WEBP } from '@/dev/fakes/images';
 import { SEOUL_COORDINATES } from '@/dev/fakes/location';
-import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { getCapture } from '@/lib/captures/captureQueries';
 import { deleteOrphanedFiles } from '@/lib/captures/orphanedFiles';
 import { renameEntry } from '@/lib/captures/renameEntry';
@@ -8,6 +7,7 @@ import { getLabel } from '@/lib/labels/labels';
 import { saveOrThrow } from '@/test/support/captureInput';
 import { repeatSeed, seedCapture, seedCaptures } from '@/test/support/captures';
 import { expectConsistentStorage } from '@/test/support/expectConsistentStorage';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
 let services: TestAppServices;

@@ -9,8 +9,8 @@ import { formatTimestamp } from '@/lib/dates/timestamps';
 import { LABELS } from '@/lib/labels/labels';
 import { lookUpCaptureCity } from '@/lib/location/cityLookup';
 import { saveOrThrow } from '@/test/support/captureInput';
-import { seedCaptures } from '@/test/support/captures';
-import { expectConsistentReadModels, readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows, seedCaptures } from '@/test/support/captures';
+import { expectConsistentReadModels } from '@/test/support/expectConsistentReadModels';
 import { expectConsistentStorage } from '@/test/support/expectConsistentStorage';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 

@@ -6,10 +6,8 @@ import {
 } from '@/lib/collection/collectionQueries';
 import { getLabel } from '@/lib/labels/labels';
 import { seedCaptures } from '@/test/support/captures';
-import { MUG_LABEL_ID, PANDA_LABEL_ID } from '@/test/support/labelIds';
+import { BANANA_LABEL_ID, MUG_LABEL_ID, PANDA_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
-
-const BANANA_LABEL_ID = 954;
 
 let services: TestAppServices;
 

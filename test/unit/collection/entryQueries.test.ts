@@ -1,11 +1,11 @@
 import type { CaptureSeed } from '@/dev/demo/seedCaptures';
-import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { NO_IMAGE_PATHS } from '@/lib/captures/captureImages';
 import { insertCaptures } from '@/lib/captures/captureRows';
 import { deleteCapture } from '@/lib/captures/deleteCapture';
 import { getEntry, getEntryCapture, getEntryCaptureIndex, isEntryNew } from '@/lib/collection/entryQueries';
 import { runInTransaction } from '@/lib/database/database';
 import { repeatSeed, seedCapture, seedCaptures } from '@/test/support/captures';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
 let services: TestAppServices;

@@ -1,4 +1,3 @@
-import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { getToday } from '@/lib/dates/localDates';
 import { getLocalTime } from '@/lib/dates/timestamps';
 import {
@@ -11,6 +10,7 @@ import {
 import { getCurrentStreak, getLongestStreak } from '@/lib/stats/streaks';
 import { saveOrThrow } from '@/test/support/captureInput';
 import { seedCaptures } from '@/test/support/captures';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
 let services: TestAppServices;

@@ -1,5 +1,4 @@
 import { SEOUL_COORDINATES } from '@/dev/fakes/location';
-import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { deleteCapture } from '@/lib/captures/deleteCapture';
 import {
   CITY_LOOKUP_TIMEOUT_MS,
@@ -10,9 +9,9 @@ import {
 import { resetData } from '@/lib/reset/resetData';
 import { updateSettings } from '@/lib/settings/settings';
 import { yieldToEventLoop } from '@/lib/utilities/timers';
-import { repeatSeed, seedCapture, seedCaptures } from '@/test/support/captures';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows, repeatSeed, seedCapture, seedCaptures } from '@/test/support/captures';
 import { readStorageSnapshot } from '@/test/support/expectConsistentStorage';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
 let services: TestAppServices;

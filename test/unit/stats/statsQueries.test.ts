@@ -1,5 +1,6 @@
 import { getStats } from '@/lib/stats/statsQueries';
 import { seedCaptures } from '@/test/support/captures';
+import { BANANA_LABEL_ID, PANDA_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
 let services: TestAppServices;
@@ -9,7 +10,7 @@ beforeEach(async () => {
 });
 
 it('counts captures and entries in total and per rarity', async () => {
-  await seedCaptures(services, [{}, {}, { labelId: 954 }, { labelId: 388 }]);
+  await seedCaptures(services, [{}, {}, { labelId: BANANA_LABEL_ID }, { labelId: PANDA_LABEL_ID }]);
 
   expect(getStats(services.database)).toMatchObject({
     captureCount: 4,

@@ -1,4 +1,3 @@
-import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { deleteCapture } from '@/lib/captures/deleteCapture';
 import { getCollectionLabelIds } from '@/lib/collection/collectionQueries';
 import { getLatestCapture } from '@/lib/history/historyQueries';
@@ -7,9 +6,9 @@ import { recoverAfterStartup } from '@/lib/startup/recoverAfterStartup';
 import { translateName } from '@/lib/translation/translateName';
 import { updateTranslations } from '@/lib/translation/updateTranslations';
 import { saveOrThrow } from '@/test/support/captureInput';
-import { seedCapture } from '@/test/support/captures';
-import { readCaptureRows } from '@/test/support/expectConsistentReadModels';
+import { readCaptureRows, seedCapture } from '@/test/support/captures';
 import { readStorageSnapshot } from '@/test/support/expectConsistentStorage';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices, type TestAppServices } from '@/test/support/services';
 
 let services: TestAppServices;
