@@ -76,7 +76,7 @@ describe('a refusal', () => {
 });
 
 describe('errors', () => {
-  it('words a model error differently from a refusal', async () => {
+  it('shows a separate message for a model error', async () => {
     const services = await createTestAppServices();
     services.recognizer.behavior = 'inferenceError';
 

@@ -57,7 +57,7 @@ it('returns to the camera on "Retake"', async () => {
   expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
 });
 
-it('is gone after the first throw', async () => {
+it('hides "Not this?" after the first throw', async () => {
   const services = await photographAmbiguousObject();
   services.random.value = FAILING_RANDOM_VALUE;
 

@@ -58,7 +58,7 @@ describe('daily targets', () => {
     expect(screen.getAllByLabelText(/, found$/)).toHaveLength(1);
   });
 
-  it('starts afresh when the app returns to the foreground on the next day', async () => {
+  it('resets when the app returns to the foreground on the next day', async () => {
     const { services } = await renderWithCaptures('/', [{ labelId: FIRST_TARGET.labelId }]);
 
     services.clock.time = Date.parse('2027-01-11T00:01:00+09:00');

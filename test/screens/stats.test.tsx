@@ -14,7 +14,7 @@ const SEEDS = [
   { labelId: PANDA_LABEL_ID },
 ];
 
-it('invites a first capture instead of drawing an empty chart', async () => {
+it('shows the empty state instead of the chart without captures', async () => {
   await renderWithCaptures('/stats', []);
 
   expect(screen.getByRole('button', { name: 'Explore' })).toBeOnTheScreen();

@@ -51,7 +51,7 @@ it('downloads without asking once the phone is on Wi-Fi', async () => {
   expect(await screen.findByRole('heading', { name: '머그잔' })).toBeOnTheScreen();
 });
 
-it('says so when the download fails', async () => {
+it('shows an error when the download fails', async () => {
   const services = await photographWithoutLanguageModel();
   await pressButton('Get Korean names');
   services.network.type = 'offline';

@@ -100,7 +100,7 @@ describe('search', () => {
     expect(getCardNames()).toHaveLength(3);
   });
 
-  it('tells no results apart from an empty book', async () => {
+  it('distinguishes an empty result from an empty book', async () => {
     await renderWithCaptures('/collection', SEEDS);
 
     await typeSearchText('zebra');
@@ -121,11 +121,18 @@ describe('search', () => {
 });
 
 describe('filter and sort', () => {
-  it('shows only the selected rarity until the filter is cleared', async () => {
+  it('shows only the selected rarity', async () => {
     await renderWithCaptures('/collection', SEEDS);
 
     await selectChoice(/^Filter/, /^Legendary/);
+
     expect(getCardNames()).toEqual(['판다']);
+  });
+
+  it('shows every card after the rarity filter is cleared', async () => {
+    await renderWithCaptures('/collection', SEEDS);
+    await selectChoice(/^Filter/, /^Legendary/);
+
     await pressButton('Clear Legendary filter');
 
     expect(getCardNames()).toHaveLength(3);

@@ -39,11 +39,19 @@ it('opens the entry from a collected slot', async () => {
   expect(app.getPathname()).toBe(`/entry/${TEDDY_BEAR_LABEL_ID}`);
 });
 
-it('shows the hint of a missing slot until the back button is pressed', async () => {
-  const { services } = await openLabelSets([]);
+it('shows the hint of a missing slot', async () => {
+  await openLabelSets([]);
 
   await pressButton(MISSING_SLOT_LABEL);
+
   expect(screen.getByText(MISSING_SLOT_HINT)).toBeOnTheScreen();
+});
+
+it('closes the hint on the back button', async () => {
+  const { services } = await openLabelSets([]);
+  await pressButton(MISSING_SLOT_LABEL);
+  await screen.findByText(MISSING_SLOT_HINT);
+
   act(() => void services.system.pressBackButton());
 
   expect(screen.queryByText(MISSING_SLOT_HINT)).not.toBeOnTheScreen();

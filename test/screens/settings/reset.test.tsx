@@ -28,13 +28,21 @@ it('resets once after five fast taps', async () => {
   expect(services.analytics.events).toEqual([{ name: 'data_reset' }]);
 });
 
-it('offers a backup first, and then needs the word again', async () => {
+it('shares a backup on "Back up first"', async () => {
   const services = await openResetDialog('RESET');
 
   await pressButton('Back up first');
   await pressButton('Close');
 
   expect(services.sharing.sharedFiles).toHaveLength(1);
+});
+
+it('clears the confirmation word after a backup', async () => {
+  await openResetDialog('RESET');
+
+  await pressButton('Back up first');
+  await pressButton('Close');
+
   expect(screen.getByRole('button', { name: 'Reset' })).toBeDisabled();
 });
 

@@ -44,7 +44,7 @@ describe('the location switch', () => {
     expect(services.system.openSettingsCount).toBe(1);
   });
 
-  it('removes the advice when the user returns with the permission granted', async () => {
+  it('hides the permission notice when the user returns with the permission granted', async () => {
     const { services } = await renderWithCaptures('/settings', []);
     services.location.permission.promptResult = 'blocked';
     await userEvent.press(getSwitch('Save location'));
@@ -85,7 +85,7 @@ it('sends no event after the analytics opt-out', async () => {
   expect(services.analytics).toMatchObject({ isEnabled: false, events: [] });
 });
 
-it('keeps a switch as it was and says why when the disk is full', async () => {
+it('leaves a switch unchanged and shows an error when the disk is full', async () => {
   const { services } = await renderWithCaptures('/settings', []);
   services.disk.fault = 'diskFull';
 

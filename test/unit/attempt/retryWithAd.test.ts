@@ -76,7 +76,7 @@ it.each([
   expect(controller.getAttempt()).toMatchObject({ retryUsed: false, phase: { adStatus: expectedAdStatus } });
 });
 
-it('does not throw while the rewarded ad still covers the screen', async () => {
+it('does not draw while the rewarded ad still covers the screen', async () => {
   const { services, controller, getRandomValue } = await createEscapedAttempt();
   services.ads.showRewarded = (onReward) => new Promise(() => onReward());
 

@@ -146,12 +146,14 @@ describe('after a full disk', () => {
   });
 });
 
-it("leaves only the saved captures' files after 50 refused, abandoned and caught shots", async () => {
+it("leaves only the saved captures' files after 50 refused, abandoned and caught photos", async () => {
   const { services, controller } = await createReadyAttempt();
 
-  for (let shotIndex = 0; shotIndex < 50; shotIndex++) {
-    services.recognizer.candidates = [{ labelId: MUG_LABEL_ID, confidence: shotIndex % 3 === 0 ? 0.1 : 0.9 }];
-    services.random.value = shotIndex % 3 === 1 ? 0.99 : 0;
+  for (let photoIndex = 0; photoIndex < 50; photoIndex++) {
+    services.recognizer.candidates = [
+      { labelId: MUG_LABEL_ID, confidence: photoIndex % 3 === 0 ? 0.1 : 0.9 },
+    ];
+    services.random.value = photoIndex % 3 === 1 ? 0.99 : 0;
     const result = await takeTestPhoto(services);
     if (result.status === 'recognized') controller.startAttempt(result.attempt);
     else controller.discardAttempt();

@@ -16,15 +16,16 @@ import { expectConsistentStorage, readStorageSnapshot } from '@/test/support/exp
 const PARAMETERS = { seed: 20270110, numRuns: 25 };
 
 // JSON has no negative zero, and adding zero removes it.
-const double = (min: number, max: number) => fc.double({ min, max, noNaN: true }).map((value) => value + 0);
-const text = fc.string({
+const createDoubleArbitrary = (min: number, max: number) =>
+  fc.double({ min, max, noNaN: true }).map((value) => value + 0);
+const textArbitrary = fc.string({
   unit: fc.oneof(
     fc.constantFrom('"', '\\', '\n', '가'),
     fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 }),
   ),
 });
 
-const seed = fc
+const seedArbitrary = fc
   .record({
     id: fc.nat(11).map(getCaptureId),
     labelId: fc.oneof(fc.nat(999), fc.nat(2)),
@@ -35,19 +36,21 @@ const seed = fc
         fc.constantFrom(-480, 0, 345, 540),
       )
       .map(([time, offsetMinutes]) => formatTimestamp(time, offsetMinutes)),
-    customName: fc.option(text.map(validateCustomName)),
-    coordinates: fc.option(fc.record({ lat: double(-90, 90), lng: double(-180, 180) })),
-    city: fc.option(text),
+    customName: fc.option(textArbitrary.map(validateCustomName)),
+    coordinates: fc.option(
+      fc.record({ lat: createDoubleArbitrary(-90, 90), lng: createDoubleArbitrary(-180, 180) }),
+    ),
+    city: fc.option(textArbitrary),
     retryUsed: fc.boolean(),
     image: fc.uint8Array({ maxLength: 200 }).map(createCommentedJpeg),
     cutOutImage: fc.constantFrom(SMALL_WEBP, null),
   })
   .map(({ coordinates, ...fields }) => ({ ...fields, ...coordinates }));
 
-const seeds = fc.uniqueArray(seed, { selector: ({ id }) => id, maxLength: 8 });
+const seedsArbitrary = fc.uniqueArray(seedArbitrary, { selector: ({ id }) => id, maxLength: 8 });
 
 it('makes backup then replace the identity, image bytes included', async () => {
-  const property = fc.asyncProperty(seeds, seeds, async (sourceSeeds, targetSeeds) => {
+  const property = fc.asyncProperty(seedsArbitrary, seedsArbitrary, async (sourceSeeds, targetSeeds) => {
     const source = await createSeededServices(sourceSeeds);
     const target = await createSeededServices(targetSeeds);
     target.clock.time += 86_400_000;
@@ -62,7 +65,7 @@ it('makes backup then replace the identity, image bytes included', async () => {
 });
 
 it('makes merging twice equal to merging once', async () => {
-  const property = fc.asyncProperty(seeds, seeds, async (sourceSeeds, targetSeeds) => {
+  const property = fc.asyncProperty(seedsArbitrary, seedsArbitrary, async (sourceSeeds, targetSeeds) => {
     const file = await createBackupFile(await createSeededServices(sourceSeeds));
     const target = await createSeededServices(targetSeeds);
     await restoreFile(target, file, 'merge');
@@ -89,13 +92,13 @@ describe('a damaged file', () => {
     file = await createBackupFile(await createSeededServices(backupSeeds));
   });
 
-  const getOffsets = () => fc.noBias(fc.nat(file.length - 2));
+  const createOffsetArbitrary = () => fc.noBias(fc.nat(file.length - 2));
 
   it('is refused as incomplete and changes nothing when truncated anywhere', async () => {
     const services = await createSeededServices(LOCAL_SEEDS);
     const initialSnapshot = readStorageSnapshot(services);
 
-    const property = fc.asyncProperty(getOffsets(), async (length) => {
+    const property = fc.asyncProperty(createOffsetArbitrary(), async (length) => {
       expect(await restoreFile(services, file.slice(0, length))).toMatchObject({ reason: 'incomplete' });
       expect(readStorageSnapshot(services)).toEqual(initialSnapshot);
     });
@@ -111,7 +114,7 @@ describe('a damaged file', () => {
       fc.constantFrom(...Buffer.from('09aZ",:{]\\')).map((byte) => Uint8Array.of(byte)),
     );
 
-    const property = fc.asyncProperty(getOffsets(), replacement, async (offset, bytes) => {
+    const property = fc.asyncProperty(createOffsetArbitrary(), replacement, async (offset, bytes) => {
       const initialSnapshot = readStorageSnapshot(services);
 
       const { status } = await restoreFile(

@@ -17,6 +17,6 @@ it('recognises a localised message by the low free space', () => {
   expect(isStorageFullError(new Error('공간이 부족하여 파일을 저장할 수 없습니다.'), 4096)).toBe(true);
 });
 
-it.each([new Error('disk I/O error'), null, 'failed'])('does not take %p for a full disk', (error) => {
+it.each([new Error('disk I/O error'), null, 'failed'])('returns false for %p', (error) => {
   expect(isStorageFullError(error, ONE_GIGABYTE)).toBe(false);
 });
