@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Camera, CameraView } from 'expo-camera';
+import { CameraView } from 'expo-camera';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createRef } from 'react';
 
@@ -7,10 +7,13 @@ import { camera } from '@/lib/platform/camera';
 import type { CameraHandle } from '@/lib/services/camera';
 import { COMPLETE_JPEG, mockManipulate } from '@/test/platform/imageManipulatorMock';
 
+const mockGetPermissions = jest.fn();
+const mockTakePicture = jest.fn();
+
 jest.mock('expo-camera', () => ({
-  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+  Camera: { getCameraPermissionsAsync: () => mockGetPermissions(), requestCameraPermissionsAsync: jest.fn() },
   CameraView: class extends jest.requireActual('react').Component {
-    takePictureAsync() {}
+    takePictureAsync = mockTakePicture;
     render() {
       return null;
     }
@@ -23,12 +26,15 @@ jest.mock('expo-image-manipulator', () => ({
 
 const SENSOR_SIZE = { width: 3024, height: 4032 };
 
-function renderPreview() {
+function renderPreview(isFlashEnabled = false) {
   const picture = { release: jest.fn() };
-  jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue(picture as never);
+  mockTakePicture.mockResolvedValue(picture);
   const ref = createRef<CameraHandle>();
-  render(<camera.Preview ref={ref} isFlashEnabled={false} onReady={jest.fn()} onError={jest.fn()} />);
-  return { picture, handle: ref.current! };
+  render(
+    <camera.Preview ref={ref} isFlashEnabled={isFlashEnabled} onReady={jest.fn()} onError={jest.fn()} />,
+  );
+  if (!ref.current) throw new Error('ref.current is null after render');
+  return { picture, handle: ref.current };
 }
 
 it('returns a full-sensor picture as a JPEG of 1600 pixels', async () => {
@@ -50,6 +56,15 @@ it('releases the picture when it cannot be encoded', async () => {
   expect(picture.release).toHaveBeenCalledTimes(1);
 });
 
+it.each([
+  [true, 'on'],
+  [false, 'off'],
+])('maps isFlashEnabled %p to the flash mode %s', (isFlashEnabled, expectedMode) => {
+  renderPreview(isFlashEnabled);
+
+  expect(screen.UNSAFE_getByType(CameraView).props.flash).toBe(expectedMode);
+});
+
 it('rejects a photo request after the preview unmounts', async () => {
   const { handle } = renderPreview();
   screen.unmount();
@@ -62,7 +77,7 @@ it.each([
   [{ granted: false, canAskAgain: true }, 'requestable'],
   [{ granted: false, canAskAgain: false }, 'blocked'],
 ])('maps the permission response %j to %s', async (response, expectedStatus) => {
-  jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(response as never);
+  mockGetPermissions.mockResolvedValue(response);
 
   expect(await camera.permission.getStatus()).toBe(expectedStatus);
 });

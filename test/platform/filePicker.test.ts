@@ -13,7 +13,9 @@ async function pickBytes(bytes: Uint8Array) {
     canceled: false,
     assets: [{ uri: cachedCopy.uri, name: 'backup.json', lastModified: 0 }],
   });
-  return (await filePicker.pickFile())!;
+  const file = await filePicker.pickFile();
+  if (!file) throw new Error('pickFile returned null');
+  return file;
 }
 
 it('reports the length of the copy when the provider reports none', async () => {

@@ -12,7 +12,9 @@ export function mockManipulate(
   manipulate: unknown,
   { size, output = COMPLETE_JPEG, decodingError }: MockOptions,
 ) {
-  const recording = { actions: [] as object[], saveOptions: {}, unreleasedCount: 0 };
+  if (!jest.isMockFunction(manipulate)) throw new Error('manipulate is not a mock function');
+  const actions: object[] = [];
+  const recording = { actions, saveOptions: {}, unreleasedCount: 0 };
 
   function createSharedObject<Members>(members: Members) {
     recording.unreleasedCount += 1;
@@ -27,7 +29,7 @@ export function mockManipulate(
     return { uri: file.uri };
   }
 
-  (manipulate as jest.Mock).mockImplementation(() =>
+  manipulate.mockImplementation(() =>
     createSharedObject({
       crop: (crop: object) => recording.actions.push({ crop }),
       resize: (resize: object) => recording.actions.push({ resize }),

@@ -1,8 +1,10 @@
-import { loadTensorflowModel } from 'react-native-fast-tflite';
-
 import { loadModel } from '@/lib/platform/loadModel';
 
-jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn() }));
+const mockLoadTensorflowModel = jest.fn();
+
+jest.mock('react-native-fast-tflite', () => ({
+  loadTensorflowModel: (...args: unknown[]) => mockLoadTensorflowModel(...args),
+}));
 jest.mock('expo-asset', () => ({
   Asset: {
     fromModule: (assetId: number) => ({
@@ -18,7 +20,7 @@ const OUTPUT = new ArrayBuffer(1001);
 
 function mockModel(dataType: string, shape: number[]) {
   const model = { inputs: [{ name: 'input', dataType, shape }], run: async () => [OUTPUT] };
-  jest.mocked(loadTensorflowModel).mockResolvedValue(model as never);
+  mockLoadTensorflowModel.mockResolvedValue(model);
 }
 
 it.each([
@@ -29,7 +31,7 @@ it.each([
 
   await loadModel(name);
 
-  expect(loadTensorflowModel).toHaveBeenLastCalledWith({ url: expectedUrl }, []);
+  expect(mockLoadTensorflowModel).toHaveBeenLastCalledWith({ url: expectedUrl }, []);
 });
 
 it.each([

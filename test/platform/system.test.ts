@@ -6,9 +6,9 @@ it('notifies a foreground listener only when the app becomes active', () => {
   const addEventListener = jest.spyOn(AppState, 'addEventListener');
   const listener = jest.fn();
   system.subscribeToForeground(listener);
-  const [, emitState] = addEventListener.mock.lastCall!;
+  const emitState = addEventListener.mock.lastCall?.[1];
 
-  (['inactive', 'background', 'active'] as const).forEach((state) => emitState(state));
+  (['inactive', 'background', 'active'] as const).forEach((state) => emitState?.(state));
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
@@ -17,8 +17,8 @@ it('keeps an intercepted back press from the navigator', () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const listener = jest.fn();
   system.interceptBackButton(listener);
-  const [, pressBackButton] = addEventListener.mock.lastCall!;
+  const pressBackButton = addEventListener.mock.lastCall?.[1];
 
-  expect(pressBackButton({} as never)).toBe(true);
+  expect(pressBackButton?.({ type: 'hardwareBackPress', timeStamp: 0 })).toBe(true);
   expect(listener).toHaveBeenCalledTimes(1);
 });
