@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { getDailyTargets } from '@/lib/dailyTargets/dailyTargets';
 import { getLabel } from '@/lib/labels/labels';
@@ -40,6 +41,19 @@ describe('the shutter', () => {
 
     await screen.findByRole('button', { name: 'Throw' });
     expect(services.camera.photoRequests).toHaveLength(1);
+  });
+
+  it('shows the photo over the preview during recognition', async () => {
+    const services = await createTestAppServices();
+    services.recognizer.behavior = 'neverFinishes';
+
+    await photographFromCamera(services);
+
+    const [photoFileName = ''] = await services.temporaryStore.listFileNames();
+    // The photo is decorative, so it has no role or label to query by.
+    expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source)).toContainEqual({
+      uri: services.temporaryStore.getUri(photoFileName),
+    });
   });
 
   it('fires the flash after it is turned on', async () => {

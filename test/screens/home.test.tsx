@@ -17,6 +17,12 @@ it('suggests three first objects while the book is empty', async () => {
   for (const name of ['머그잔', '키보드', '운동화']) expect(screen.getAllByText(name)[0]).toBeOnTheScreen();
 });
 
+it('shows the total number of captures', async () => {
+  await renderWithCaptures('/', [...repeatSeed(6), { labelId: TEDDY_BEAR_LABEL_ID }]);
+
+  expect(screen.getByText('7')).toBeOnTheScreen();
+});
+
 it('counts captures per rarity', async () => {
   await renderWithCaptures('/', [
     { labelId: MUG_LABEL_ID },

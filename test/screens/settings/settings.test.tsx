@@ -33,6 +33,15 @@ describe('the location switch', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
+  it('stores the setting as off on a second press', async () => {
+    const { services } = await renderWithCaptures('/settings', []);
+    await userEvent.press(getSwitch('Save location'));
+
+    await userEvent.press(screen.getByRole('switch', { name: 'Save location', checked: true }));
+
+    expect(getSettings(services.database).locationEnabled).toBe(false);
+  });
+
   it('stays off and leads to the system settings when the permission is blocked', async () => {
     const { services } = await renderWithCaptures('/settings', []);
     services.location.permission.promptResult = 'blocked';
