@@ -95,8 +95,8 @@ export class Driver {
     await this.page.mouse.wheel(0, 100_000);
   }
 
-  async waitForText(text: string): Promise<void> {
-    await this.page.getByText(text).filter({ visible: true }).first().waitFor();
+  async waitForText(text: string, timeoutMs = ACTION_TIMEOUT_MS): Promise<void> {
+    await this.page.getByText(text).filter({ visible: true }).first().waitFor({ timeout: timeoutMs });
   }
 
   /** Waits for `expectedText` and for the screen to settle. */

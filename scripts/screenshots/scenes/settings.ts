@@ -3,6 +3,8 @@ import { INVALID_BACKUPS, TOO_MANY_CAPTURES_BACKUP, VALID_BACKUP } from '@/scrip
 import type { Scene } from '@/scripts/screenshots/scene';
 import { saveTopAndEnd } from '@/scripts/screenshots/scenes/start';
 
+const LARGE_FILE_TIMEOUT_MS = 300_000;
+
 export const SETTINGS_SCENES: Scene[] = [
   {
     name: 'settings',
@@ -50,11 +52,8 @@ export const SETTINGS_SCENES: Scene[] = [
     route: '/settings',
     settings: { pendingCollection: 'empty' },
     async run(app, { backup, restore, restoreFailures }) {
-      await app.pickFile(backup.restore, TOO_MANY_CAPTURES_BACKUP);
-      await app.saveScreenshot('progress', restore.readingTitle);
-      await app.saveScreenshot('tooManyCaptures', restoreFailures.tooManyCaptures.title);
-      for (const { reason, content } of INVALID_BACKUPS) {
-        await app.pickFile(restore.chooseFile, content);
+      for (const [index, { reason, content }] of INVALID_BACKUPS.entries()) {
+        await app.pickFile(index === 0 ? backup.restore : restore.chooseFile, content);
         await app.saveScreenshot(reason, restoreFailures[reason].title);
       }
       await app.changeSettings({ disk: 'full' });
@@ -63,6 +62,11 @@ export const SETTINGS_SCENES: Scene[] = [
       await app.changeSettings({ disk: 'failsToWrite' });
       await app.pickFile(restore.chooseFile, VALID_BACKUP);
       await app.saveScreenshot('failed', restoreFailures.failed.title);
+      await app.changeSettings({ disk: 'works' });
+      await app.pickFile(restore.chooseFile, TOO_MANY_CAPTURES_BACKUP);
+      await app.saveScreenshot('progress', restore.readingTitle);
+      await app.waitForText(restoreFailures.tooManyCaptures.title, LARGE_FILE_TIMEOUT_MS);
+      await app.saveScreenshot('tooManyCaptures');
     },
   },
 ];
