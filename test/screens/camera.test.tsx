@@ -5,6 +5,7 @@ import { getDailyTargets } from '@/lib/dailyTargets/dailyTargets';
 import { getLabel } from '@/lib/labels/labels';
 import { photographFromCamera } from '@/test/support/captureFlow';
 import { seedCapture } from '@/test/support/captures';
+import { getItem } from '@/test/support/getItem';
 import { pressButton, pressButtonFiveTimes } from '@/test/support/interactions';
 import { BANANA_LABEL_ID } from '@/test/support/labelIds';
 import { renderApp } from '@/test/support/renderApp';
@@ -172,11 +173,13 @@ it('opens the entry of the latest capture from the corner', async () => {
 });
 
 it('names the next daily target that is still to be found', async () => {
-  const [firstTarget, secondTarget] = getDailyTargets('2027-01-10');
+  const targets = getDailyTargets('2027-01-10');
   const services = await createTestAppServices();
-  await seedCapture(services, { labelId: firstTarget.labelId });
+  await seedCapture(services, { labelId: getItem(targets, 0).labelId });
 
   await renderApp({ services, initialUrl: '/camera' });
 
-  expect(await screen.findByText(`Find today · ${getLabel(secondTarget.labelId).nameEn}`)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(`Find today · ${getLabel(getItem(targets, 1).labelId).nameEn}`),
+  ).toBeOnTheScreen();
 });

@@ -3,13 +3,14 @@ import { Text } from 'react-native';
 
 import { getDailyTargets } from '@/lib/dailyTargets/dailyTargets';
 import { repeatSeed } from '@/test/support/captures';
+import { getItem } from '@/test/support/getItem';
 import { getButtonLabels, pressButton } from '@/test/support/interactions';
 import { BANANA_LABEL_ID, MUG_LABEL_ID, SHOE_LABEL_ID, TEDDY_BEAR_LABEL_ID } from '@/test/support/labelIds';
 import { renderApp } from '@/test/support/renderApp';
 import { renderWithCaptures } from '@/test/support/renderWithCaptures';
 import { createTestAppServices } from '@/test/support/services';
 
-const [FIRST_TARGET] = getDailyTargets('2027-01-10');
+const FIRST_TARGET = getItem(getDailyTargets('2027-01-10'), 0);
 
 it('suggests three first objects while the book is empty', async () => {
   await renderWithCaptures('/', []);
