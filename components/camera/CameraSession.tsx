@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +11,7 @@ import { CloseButton } from '@/components/navigation/CloseButton';
 import { HeaderBar } from '@/components/navigation/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { type LoadStatus, useModelStatus } from '@/hooks/useModelStatus';
+import { usePreviewStatus } from '@/hooks/usePreviewStatus';
 import { useServices } from '@/hooks/useServices';
 import { useShutter } from '@/hooks/useShutter';
 import { useStrings } from '@/hooks/useStrings';
@@ -25,7 +25,7 @@ export function CameraSession({ isFlashEnabled, onToggleFlash, onRestart }: Prop
   const strings = useStrings(cameraStrings);
   const insets = useSafeAreaInsets();
   const modelStatus = useModelStatus();
-  const [previewStatus, setPreviewStatus] = useState<LoadStatus>('loading');
+  const { previewStatus, setPreviewStatus } = usePreviewStatus();
   const { cameraRef, pressShutter, frozenPhotoUri, failure, isBusy } = useShutter();
   const status = getCameraStatus(previewStatus, modelStatus, isBusy);
 

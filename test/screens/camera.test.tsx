@@ -110,6 +110,17 @@ describe('errors', () => {
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
+  it('reports a camera that never becomes ready', async () => {
+    const services = await createTestAppServices();
+    services.camera.behavior = 'neverReady';
+
+    await renderApp({ services, initialUrl: '/camera' });
+
+    expect(
+      await screen.findByText('The camera did not start', {}, { timeout: 20_000, interval: 1000 }),
+    ).toBeOnTheScreen();
+  });
+
   it('loads the models again on request', async () => {
     const services = await createTestAppServices();
     services.recognizer.behavior = 'loadError';
