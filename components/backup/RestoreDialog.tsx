@@ -27,18 +27,13 @@ const FAILURE_ILLUSTRATIONS: Record<RestoreFailureReason, IllustrationName> = {
   failed: 'construction',
 };
 
-type Props = { restore: RestoreControls; onRestored?: () => void };
+type Props = { restore: RestoreControls };
 
 /** Consecutive steps return a Dialog at the root, so React keeps one Modal mounted, as iOS requires. */
-export function RestoreDialog({ restore: { state, task, start, close }, onRestored }: Props) {
+export function RestoreDialog({ restore: { state, task, start, close } }: Props) {
   const strings = useStrings(restoreStrings);
   const failureStrings = useStrings(restoreFailureStrings);
   const common = useStrings(commonStrings);
-
-  function finishRestore() {
-    close();
-    onRestored?.();
-  }
 
   switch (state.status) {
     case 'idle':
@@ -89,9 +84,9 @@ export function RestoreDialog({ restore: { state, task, start, close }, onRestor
           illustration="partyPopper"
           title={strings.restoredTitle}
           description={strings.restoredDescription(state.restoredCaptureCount)}
-          onRequestClose={finishRestore}
+          onRequestClose={close}
         >
-          <Button label={strings.done} onPress={finishRestore} />
+          <Button label={strings.done} onPress={close} />
         </Dialog>
       );
     case 'failed':

@@ -53,7 +53,7 @@ export function CameraStep({ onComplete }: Props) {
       }}
     >
       <Button label={strings.allowCamera} onPress={requestPermission} />
-      <RestoreLink onRestored={onComplete} />
+      <RestoreLink />
     </StepLayout>
   );
 }

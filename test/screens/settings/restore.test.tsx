@@ -153,6 +153,7 @@ it('restores from first launch and continues to Home', async () => {
   await pressButton('I have a backup file');
   await pressButton(/Replace/);
   await pressButton('Done');
+  await pressButton('Allow camera and start');
   await pressButton('Skip');
 
   await waitFor(() => expect(app.getPathname()).toBe('/'));
