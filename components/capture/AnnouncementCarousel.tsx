@@ -47,15 +47,23 @@ export function AnnouncementCarousel({ contents }: Props) {
           <Illustration name={content.illustration} size={38} />
         </KeyframeView>
         <View style={styles.text}>
-          <AppText variant="captionStrong" color={content.isMilestone ? 'textSecondary' : 'onDarkSecondary'}>
+          <AppText
+            isCompact
+            variant="captionStrong"
+            color={content.isMilestone ? 'textSecondary' : 'onDarkSecondary'}
+          >
             {content.caption}
           </AppText>
-          <AppText variant="bodyBold" color={content.isMilestone ? 'text' : 'white'}>
+          <AppText isCompact variant="bodyBold" color={content.isMilestone ? 'text' : 'white'}>
             {content.title}
           </AppText>
         </View>
         {hasSeveral && (
-          <AppText variant="label" color={content.isMilestone ? 'textSecondary' : 'onDarkSecondary'}>
+          <AppText
+            isCompact
+            variant="label"
+            color={content.isMilestone ? 'textSecondary' : 'onDarkSecondary'}
+          >
             {index + 1} / {contentCount}
           </AppText>
         )}

@@ -10,10 +10,12 @@ import { ReducedMotionFade } from '@/components/ui/ReducedMotionFade';
 import { gradients } from '@/constants/colors';
 import { PAGE_MARGIN, spacing } from '@/constants/layout';
 import { useFlexibleSize } from '@/hooks/useFlexibleSize';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { CaptureAttempt } from '@/lib/attempt/captureAttempt';
 
 // The header and the tallest panel, which is the reveal with an announcement.
 const RESERVED_HEIGHT = 376;
+const LARGE_TEXT_RESERVED_HEIGHT = 450;
 const MAX_SCENE_SIZE = 330;
 const TITLE_ROW_HEIGHT = 48;
 const MIN_SCENE_SIZE_FOR_TITLE_ROW = 260;
@@ -22,8 +24,9 @@ type Props = { attempt: CaptureAttempt };
 
 export function CaptureScene({ attempt }: Props) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const availableSize = useFlexibleSize({
-    reservedHeight: RESERVED_HEIGHT,
+    reservedHeight: isLargeText ? LARGE_TEXT_RESERVED_HEIGHT : RESERVED_HEIGHT,
     minSize: 110,
     maxSize: MAX_SCENE_SIZE,
   });

@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useQuery } from '@/hooks/useQuery';
 import { useStrings } from '@/hooks/useStrings';
 import { getRecentCaptures } from '@/lib/history/historyQueries';
@@ -18,6 +19,7 @@ const SLOT_INDEXES = [0, 1, 2];
 
 export function RecentCaptures() {
   const strings = useStrings(homeStrings);
+  const isLargeText = useIsLargeText();
   const recentCaptures = useQuery(getRecentCaptures);
 
   if (recentCaptures.length === 0) {
@@ -61,7 +63,7 @@ export function RecentCaptures() {
       />
       <View style={styles.row}>
         {SLOT_INDEXES.map((index) => (
-          <View key={index} style={styles.column}>
+          <View key={index} style={isLargeText ? styles.wideColumn : styles.column}>
             {renderSlot(index)}
           </View>
         ))}
@@ -71,8 +73,9 @@ export function RecentCaptures() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   column: { flex: 1 },
+  wideColumn: { width: '48%' },
   emptySlot: {
     flexGrow: 1,
     borderRadius: radii.card,

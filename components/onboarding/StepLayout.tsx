@@ -27,7 +27,7 @@ export function StepLayout({ picture, title, titleVariant, tagline, notice, chil
         <AppText role="heading" variant={titleVariant} color="primaryDark" align="center">
           {title}
         </AppText>
-        <AppText variant="lead" align="center">
+        <AppText variant="lead" align="center" isCompact>
           {tagline}
         </AppText>
         <Card style={styles.notice}>

@@ -6,6 +6,7 @@ import { Illustration } from '@/components/ui/Illustration';
 import { KeyframeView } from '@/components/ui/KeyframeView';
 import type { IllustrationName } from '@/constants/illustrationNames';
 import { useFlexibleSize } from '@/hooks/useFlexibleSize';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 const CORNER_STYLES = [
   { top: '0%', left: '0%', transform: [{ rotate: '-12deg' }] },
@@ -17,7 +18,8 @@ const CORNER_STYLES = [
 type Props = { center: IllustrationName; corners: readonly IllustrationName[] };
 
 export function StepPicture({ center, corners }: Props) {
-  const size = useFlexibleSize({ reservedHeight: 410, minSize: 96, maxSize: 320 });
+  const reservedHeight = useIsLargeText() ? 600 : 410;
+  const size = useFlexibleSize({ reservedHeight, minSize: 96, maxSize: 320 });
 
   return (
     <View style={[styles.picture, { width: size, height: size }]}>
