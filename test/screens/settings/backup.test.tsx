@@ -18,7 +18,7 @@ it('shows when the last file was made and how many captures are newer', async ()
 });
 
 it('reports that the file was created and holds locations', async () => {
-  const { services } = await renderWithCaptures('/settings', [{}]);
+  await renderWithCaptures('/settings', [{}]);
 
   await pressButton('Back up');
 
