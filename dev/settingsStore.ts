@@ -5,7 +5,7 @@ import { createObservable } from '@/lib/utilities/observable';
 
 export const devSettings = createObservable(DEFAULT_DEV_SETTINGS);
 
-/** Stored settings that no longer match the schema give way to the defaults. */
+/** Stored settings that no longer match the schema are replaced by the defaults. */
 export async function loadDevSettings(): Promise<void> {
   const json = await AsyncStorage.getItem(DEV_SETTINGS_KEY);
   devSettings.setValue(devSettingsSchema.catch(DEFAULT_DEV_SETTINGS).parse(JSON.parse(json ?? '{}')));

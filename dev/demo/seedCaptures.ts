@@ -1,4 +1,3 @@
-import koreanNames from '@/assets/data/korean-names.json';
 import { SMALL_JPEG, SMALL_WEBP } from '@/dev/fakes/images';
 import { MUG_LABEL_ID } from '@/dev/fakes/recognizer';
 import { updateAchievements } from '@/lib/achievements/achievementStates';
@@ -7,6 +6,7 @@ import { type CaptureImages, createImagePaths, writeCaptureImages } from '@/lib/
 import { insertCaptures, toCapture } from '@/lib/captures/captureRows';
 import { runInTransaction } from '@/lib/database/database';
 import { createTimestamp } from '@/lib/dates/timestamps';
+import { findKoreanName } from '@/lib/labels/koreanNames';
 import { getLabel } from '@/lib/labels/labels';
 import type { ImageResizer } from '@/lib/services/images';
 import type { AppServices } from '@/lib/services/services';
@@ -17,8 +17,6 @@ export type CaptureSeed = Partial<
 >;
 
 export type SeedServices = Pick<AppServices, 'database' | 'imageStore' | 'clock' | 'generateUuid'>;
-
-const KOREAN_NAMES = new Map(Object.entries(koreanNames));
 
 /** Seeded images are small, so each is its own thumbnail. */
 const IDENTITY_RESIZER: ImageResizer = { createJpeg: async (image) => image };
@@ -35,7 +33,7 @@ async function createCapture(services: SeedServices, seed: CaptureSeed): Promise
     id,
     labelId,
     nameEn,
-    nameKo: KOREAN_NAMES.get(nameEn) ?? nameEn,
+    nameKo: findKoreanName(nameEn) ?? nameEn,
     customName: null,
     rarity,
     confidence: 0.9,

@@ -2,12 +2,10 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import type { BannerAd } from '@/lib/services/ads';
 
-export const FAKE_BANNER_TEXT = 'Test ad';
-
 function FakeBanner() {
   return (
     <View style={styles.banner}>
-      <Text>{FAKE_BANNER_TEXT}</Text>
+      <Text>Test ad</Text>
     </View>
   );
 }

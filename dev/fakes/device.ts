@@ -10,7 +10,7 @@ import type {
 
 export type FakeClock = Clock & { time: number; utcOffsetMinutes: number };
 
-/** Stands at noon on 2027-01-10 in Seoul until `time` is assigned. */
+/** Returns noon on 2027-01-10 in Seoul until `time` is assigned. */
 export function createFakeClock(): FakeClock {
   const clock: FakeClock = {
     time: Date.parse('2027-01-10T12:00:00+09:00'),

@@ -1,5 +1,5 @@
-import koreanNames from '@/assets/data/korean-names.json';
 import { createFakeNetwork } from '@/dev/fakes/network';
+import { findKoreanName } from '@/lib/labels/koreanNames';
 import type { Candidate, Recognizer } from '@/lib/services/recognizer';
 
 export const RECOGNIZER_BEHAVIORS = [
@@ -13,7 +13,6 @@ export const RECOGNIZER_BEHAVIORS = [
 
 export const MUG_LABEL_ID = 504;
 
-const KOREAN_NAMES = new Map(Object.entries(koreanNames));
 const SUBJECT_BOUNDS = { x: 0, y: 0, width: 8, height: 8 };
 
 export type FakeRecognizer = Recognizer & {
@@ -56,7 +55,7 @@ export function createFakeRecognizer(network = createFakeNetwork()): FakeRecogni
     },
     async translate(nameEn) {
       recognizer.translatedNames.push(nameEn);
-      return recognizer.isLanguageModelDownloaded ? (KOREAN_NAMES.get(nameEn) ?? nameEn) : null;
+      return recognizer.isLanguageModelDownloaded ? (findKoreanName(nameEn) ?? nameEn) : null;
     },
     hasLanguageModel: async () => recognizer.isLanguageModelDownloaded,
     async downloadLanguageModel() {
