@@ -20,13 +20,13 @@ const MIN_PEAK_LOGIT = 2;
 
 /**
  * The threshold is this far below the mask's peak, within the two limits that follow. A confident mask
- * gains stray objects from a low threshold, and an uncertain mask loses parts of its subject at a high one.
+ * gains unrelated objects from a low threshold, and an uncertain mask loses parts of its subject at a high one.
  */
 const THRESHOLD_DEPTH = 11;
 const MIN_LOGIT_THRESHOLD = -2.5;
 const MAX_LOGIT_THRESHOLD = 0;
 
-/** As a fraction of the mask. A smaller region is a speck, so the photo has no subject. */
+/** As a fraction of the mask. A smaller region is noise, so the photo has no subject. */
 const MIN_SUBJECT_AREA = 0.003;
 
 /** As a fraction of the subject. The gap in a mug's handle is larger; the model's dropouts are mostly smaller. */

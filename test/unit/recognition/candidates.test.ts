@@ -1,44 +1,53 @@
 import { parseClassifierOutput, rankCandidates } from '@/lib/recognition/candidates';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 
 import { createClassifierOutput } from './fixtures';
 
-const MUG = 504;
-const CUP = 968;
-const TEAPOT = 849;
-const LAPTOP = 620;
-const LEMON = 951;
-const GROCERY_STORE = 582;
-const NOTEBOOK = 681;
+const CUP_LABEL_ID = 968;
+const TEAPOT_LABEL_ID = 849;
+const LAPTOP_LABEL_ID = 620;
+const LEMON_LABEL_ID = 951;
+const GROCERY_STORE_LABEL_ID = 582;
+const NOTEBOOK_LABEL_ID = 681;
 
 function rankOutput(values: Record<number, number>) {
   return rankCandidates(parseClassifierOutput(createClassifierOutput(values)));
 }
 
 it('returns three candidates in descending confidence', () => {
-  expect(rankOutput({ [CUP]: 190, [MUG]: 200, [TEAPOT]: 180 }).map(({ labelId }) => labelId)).toEqual([
-    MUG,
-    CUP,
-    TEAPOT,
-  ]);
+  expect(
+    rankOutput({ [CUP_LABEL_ID]: 190, [MUG_LABEL_ID]: 200, [TEAPOT_LABEL_ID]: 180 }).map(
+      ({ labelId }) => labelId,
+    ),
+  ).toEqual([MUG_LABEL_ID, CUP_LABEL_ID, TEAPOT_LABEL_ID]);
 });
 
 it('adds the confidence of a synonym to its canonical label', () => {
-  expect(rankOutput({ [LAPTOP]: 200, [NOTEBOOK]: 200, [MUG]: 200 }).slice(0, 2)).toEqual([
-    { labelId: LAPTOP, confidence: expect.closeTo(2 / 3) },
-    { labelId: MUG, confidence: expect.closeTo(1 / 3) },
+  expect(
+    rankOutput({ [LAPTOP_LABEL_ID]: 200, [NOTEBOOK_LABEL_ID]: 200, [MUG_LABEL_ID]: 200 }).slice(0, 2),
+  ).toEqual([
+    { labelId: LAPTOP_LABEL_ID, confidence: expect.closeTo(2 / 3) },
+    { labelId: MUG_LABEL_ID, confidence: expect.closeTo(1 / 3) },
   ]);
 });
 
 it('prefers goods to a shop that scores slightly higher', () => {
-  expect(rankOutput({ [GROCERY_STORE]: 200, [LEMON]: 190 })[0]?.labelId).toBe(LEMON);
+  expect(rankOutput({ [GROCERY_STORE_LABEL_ID]: 200, [LEMON_LABEL_ID]: 190 })[0]?.labelId).toBe(
+    LEMON_LABEL_ID,
+  );
 });
 
 it('names a shop that scores much higher than its goods', () => {
-  expect(rankOutput({ [GROCERY_STORE]: 200, [LEMON]: 150 })[0]?.labelId).toBe(GROCERY_STORE);
+  expect(rankOutput({ [GROCERY_STORE_LABEL_ID]: 200, [LEMON_LABEL_ID]: 150 })[0]?.labelId).toBe(
+    GROCERY_STORE_LABEL_ID,
+  );
 });
 
 it('ignores the background class', () => {
-  expect(rankOutput({ [-1]: 255, [MUG]: 200 })[0]).toEqual({ labelId: MUG, confidence: expect.closeTo(1) });
+  expect(rankOutput({ [-1]: 255, [MUG_LABEL_ID]: 200 })[0]).toEqual({
+    labelId: MUG_LABEL_ID,
+    confidence: expect.closeTo(1),
+  });
 });
 
 it('rejects an output of the wrong byteLength', () => {

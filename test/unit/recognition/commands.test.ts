@@ -5,8 +5,9 @@ import path from 'node:path';
 
 import { createPhoto, getSamplePath, PROJECT_DIRECTORY } from './fixtures';
 
-const ESPRESSO = 967;
-const TEDDY_BEAR = 850;
+import { TEDDY_BEAR_LABEL_ID } from '@/test/support/labelIds';
+
+const ESPRESSO_LABEL_ID = 967;
 
 const directory = mkdtempSync(path.join(tmpdir(), 'ssokdex-'));
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -40,7 +41,7 @@ describe('recognize', () => {
     expect(lines.map((line): unknown => JSON.parse(line))).toEqual([
       {
         path: getSamplePath('coffee'),
-        labelId: ESPRESSO,
+        labelId: ESPRESSO_LABEL_ID,
         nameEn: 'espresso',
         nameKo: '에스프레소',
         confidence: expect.any(Number),
@@ -78,7 +79,7 @@ describe('evaluate', () => {
       await createPhoto({ width: 600, height: 400, background: 'black', rectangles }),
     );
     const manifest = {
-      objects: [ESPRESSO, TEDDY_BEAR].map((labelId) => ({
+      objects: [ESPRESSO_LABEL_ID, TEDDY_BEAR_LABEL_ID].map((labelId) => ({
         path: getSamplePath('coffee'),
         expectedLabelIds: [labelId],
       })),

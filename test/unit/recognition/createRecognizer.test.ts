@@ -4,6 +4,7 @@ import type { ModelName } from '@/lib/recognition/inferenceModel';
 import { RGB_CHANNEL_COUNT } from '@/lib/recognition/modelInputs';
 import { recognizePhoto } from '@/lib/recognition/recognizePhoto';
 import { loadSkia } from '@/scripts/support/nodeSkia';
+import { MUG_LABEL_ID } from '@/test/support/labelIds';
 
 import {
   type CellFunction,
@@ -16,8 +17,7 @@ import {
   inspectImage,
 } from './fixtures';
 
-const MUG = 504;
-const CUP = 968;
+const CUP_LABEL_ID = 968;
 const MASK_EDGE = 50;
 const SEGMENTER_INPUT_BYTE_LENGTH = (2 * MASK_EDGE) ** 2 * RGB_CHANNEL_COUNT * Float32Array.BYTES_PER_ELEMENT;
 const CLASSIFIER_INPUT_BYTE_LENGTH = CLASSIFIER_INPUT_EDGE ** 2 * RGB_CHANNEL_COUNT;
@@ -25,7 +25,10 @@ const LARGE_SUBJECT = createDisc(25, 25, 15);
 
 type ModelOutputs = { masks?: CellFunction[]; scores?: Record<number, number>[] };
 
-async function setUpRecognizer({ masks = [LARGE_SUBJECT], scores = [{ [MUG]: 200 }] }: ModelOutputs = {}) {
+async function setUpRecognizer({
+  masks = [LARGE_SUBJECT],
+  scores = [{ [MUG_LABEL_ID]: 200 }],
+}: ModelOutputs = {}) {
   const segmenterOutputs = masks.map((mask) => Float32Array.from(createGrid(MASK_EDGE, mask)).buffer);
   const models = {
     segmenter: createScriptedModel(SEGMENTER_INPUT_BYTE_LENGTH, segmenterOutputs),
@@ -109,11 +112,13 @@ describe('classify', () => {
   it('combines a second crop with an uncertain first result', async () => {
     const { recognizer } = await setUpRecognizer({
       scores: [
-        { [MUG]: 200, [CUP]: 199, 0: 199 },
-        { [MUG]: 150, [CUP]: 200 },
+        { [MUG_LABEL_ID]: 200, [CUP_LABEL_ID]: 199, 0: 199 },
+        { [MUG_LABEL_ID]: 150, [CUP_LABEL_ID]: 200 },
       ],
     });
-    expect((await recognizePhoto(recognizer, await createObjectPhoto()))?.candidate.labelId).toBe(CUP);
+    expect((await recognizePhoto(recognizer, await createObjectPhoto()))?.candidate.labelId).toBe(
+      CUP_LABEL_ID,
+    );
   });
 });
 
@@ -133,7 +138,7 @@ it('decodes a photo once for cutOut and classify', async () => {
 it('recognises a photo after one that could not be decoded', async () => {
   const { recognizer } = await setUpRecognizer();
   await expect(recognizePhoto(recognizer, Uint8Array.of(1, 2, 3))).rejects.toThrow('not a JPEG');
-  expect((await recognizePhoto(recognizer, await createObjectPhoto()))?.candidate.labelId).toBe(MUG);
+  expect((await recognizePhoto(recognizer, await createObjectPhoto()))?.candidate.labelId).toBe(MUG_LABEL_ID);
 });
 
 it('translates a label from the bundled dictionary', async () => {

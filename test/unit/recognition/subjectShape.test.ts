@@ -3,7 +3,7 @@ import { traceSubjectShape } from '@/lib/recognition/subjectShape';
 import { type CellFunction, createDisc, createGrid, PEAK_LOGIT } from './fixtures';
 
 const MASK_EDGE = 100;
-const BODY = createDisc(50, 50, 30);
+const SUBJECT_DISC = createDisc(50, 50, 30);
 
 function traceMask(getLogit: CellFunction, region = { x: 0, y: 0, width: MASK_EDGE, height: MASK_EDGE }) {
   return traceSubjectShape({ logits: createGrid(MASK_EDGE, getLogit), region });
@@ -17,25 +17,29 @@ function createBoundsMatcher(x: number, y: number, width: number, height: number
 }
 
 it("maps the contour into the mask's region of the photo", () => {
-  const shape = traceMask(BODY, { x: 1000, y: 500, width: 200, height: 100 });
+  const shape = traceMask(SUBJECT_DISC, { x: 1000, y: 500, width: 200, height: 100 });
   expect(shape?.bounds).toEqual(createBoundsMatcher(1040, 520, 120, 60));
 });
 
-it('drops a stray second object', () => {
-  const shape = traceMask((x, y) => Math.max(BODY(x, y), createDisc(10, 10, 8)(x, y)));
+it('drops a disconnected second object', () => {
+  const shape = traceMask((x, y) => Math.max(SUBJECT_DISC(x, y), createDisc(10, 10, 8)(x, y)));
   expect(shape?.bounds).toEqual(createBoundsMatcher(20, 20, 60, 60));
 });
 
 it('fills a small hole', () => {
-  expect(traceMask((x, y) => Math.min(BODY(x, y), -createDisc(50, 50, 2)(x, y)))?.rings).toHaveLength(1);
+  expect(traceMask((x, y) => Math.min(SUBJECT_DISC(x, y), -createDisc(50, 50, 2)(x, y)))?.rings).toHaveLength(
+    1,
+  );
 });
 
 it('keeps a hole as large as the gap in a handle', () => {
-  expect(traceMask((x, y) => Math.min(BODY(x, y), -createDisc(65, 50, 8)(x, y)))?.rings).toHaveLength(2);
+  expect(traceMask((x, y) => Math.min(SUBJECT_DISC(x, y), -createDisc(65, 50, 8)(x, y)))?.rings).toHaveLength(
+    2,
+  );
 });
 
 it('keeps a part that is one mask cell thick', () => {
-  const shape = traceMask((x, y) => (y === 50.5 && x > 50 && x < 95 ? 5 : Math.max(BODY(x, y), -5)));
+  const shape = traceMask((x, y) => (y === 50.5 && x > 50 && x < 95 ? 5 : Math.max(SUBJECT_DISC(x, y), -5)));
   expect(shape?.bounds.width).toBeGreaterThan(73);
 });
 
@@ -59,8 +63,8 @@ describe('a neighbouring area with a logit of -1', () => {
 
 it.each<[string, CellFunction]>([
   ['an empty mask', () => -8],
-  ['a mask with only a speck', createDisc(50, 50, 2)],
-  ['a mask that is nowhere confident', (x, y) => Math.min(BODY(x, y), 1)],
+  ['a mask with only a region below the minimum area', createDisc(50, 50, 2)],
+  ['a mask that is nowhere confident', (x, y) => Math.min(SUBJECT_DISC(x, y), 1)],
 ])('finds no subject in %s', (_, getLogit) => {
   expect(traceMask(getLogit)).toBeNull();
 });
