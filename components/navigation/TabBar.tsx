@@ -22,6 +22,13 @@ const TAB_ICONS = { index: 'home', collection: 'albums', history: 'time', stats:
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const strings = useStrings(commonStrings);
 
+  function selectTab(routeName: keyof typeof TAB_ICONS) {
+    // A list scrolls to its top when its own tab is pressed again.
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   function renderTab(routeName: keyof typeof TAB_ICONS) {
     const isSelected = state.routes[state.index]?.name === routeName;
     const color = isSelected ? 'primary' : 'textSecondary';
@@ -31,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <Touchable
         role="tab"
         aria-selected={isSelected}
-        onPress={() => navigation.navigate(routeName)}
+        onPress={() => selectTab(routeName)}
         style={styles.tab}
       >
         <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />

@@ -25,7 +25,11 @@ export function addPhoneStyles(): void {
 /** A browser scrolls even an overflow: hidden element to reveal a control, which shifts the whole screen. */
 export function preventHiddenOverflowScroll(): void {
   function resetScroll({ target }: Event): void {
-    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowX === 'hidden')
+    if (
+      target instanceof HTMLDivElement &&
+      target.scrollLeft !== 0 &&
+      getComputedStyle(target).overflowX === 'hidden'
+    )
       target.scrollLeft = 0;
   }
   document.addEventListener('scroll', resetScroll, { capture: true });
