@@ -7,6 +7,7 @@ import { type OnboardingStep, readOnboardingStep } from '@/lib/onboarding/onboar
 import type { Services } from '@/lib/services/services';
 import { recoverAfterStartup } from '@/lib/startup/recoverAfterStartup';
 import { startApp, type StartupResult } from '@/lib/startup/startApp';
+import { updateTranslations } from '@/lib/translation/updateTranslations';
 import { logError } from '@/lib/utilities/logError';
 
 type Startup = StartupResult & { onboardingStep: OnboardingStep };
@@ -35,7 +36,13 @@ export function useStartup() {
   useEffect(() => {
     if (startup === null) return;
     services.system.hideSplashScreen();
-    if (startup.status === 'ready') void recoverAfterStartup(startup.services);
+    if (startup.status !== 'ready') return;
+
+    void recoverAfterStartup(startup.services);
+    // The phone may have joined a Wi-Fi network while the app was in the background.
+    return services.system.subscribeToForeground(
+      () => void updateTranslations(startup.services, { hasConsent: false }),
+    );
   }, [services, startup]);
 
   return { startup, retryStartup: () => setRetryCount((count) => count + 1) };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { photographFromCamera } from '@/test/support/captureFlow';
 import { readCaptureRows } from '@/test/support/captures';
@@ -49,6 +49,17 @@ it('downloads without asking once the phone is on Wi-Fi', async () => {
   await pressButton('Take photo');
 
   expect(await screen.findByRole('heading', { name: '머그잔' })).toBeOnTheScreen();
+});
+
+it('translates a saved capture when the app returns to the foreground on Wi-Fi', async () => {
+  const services = await photographWithoutLanguageModel();
+  await pressButton('Throw');
+  await screen.findByText('Pop! Caught it');
+  services.network.type = 'wifi';
+
+  await act(async () => services.system.emitForeground());
+
+  expect(readCaptureRows(services.database)).toMatchObject([{ nameKo: '머그잔' }]);
 });
 
 it('shows an error when the download fails', async () => {
