@@ -2,6 +2,9 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import { logError } from '@/lib/utilities/logError';
+import { rejectAfterTimeout } from '@/lib/utilities/timers';
+
+const MODEL_LOAD_TIMEOUT_MS = 30_000;
 
 export type LoadStatus = 'loading' | 'ready' | 'error';
 
@@ -11,7 +14,7 @@ export function useModelStatus(): LoadStatus {
   const [status, setStatus] = useState<LoadStatus>('loading');
 
   useEffect(() => {
-    recognizer.loadModels().then(
+    rejectAfterTimeout(recognizer.loadModels(), MODEL_LOAD_TIMEOUT_MS).then(
       () => setStatus('ready'),
       (error: unknown) => {
         logError(error);

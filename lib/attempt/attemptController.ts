@@ -18,6 +18,17 @@ export function createAttemptController(
   const store = createAttemptStore(services.temporaryStore);
   const context = { services, store, onCityAchievements };
 
+  /** The new attempt's image was written, so there is space again for a catch that could not be saved. */
+  function startAttempt(attempt: CaptureAttempt): void {
+    retrySave(context).catch(logError);
+    store.replaceAttempt(attempt);
+  }
+
+  /** Called at the shutter. An unsaved catch stays, because the disk may still be full. */
+  function discardAttemptUnlessCaught(): void {
+    if (store.getAttempt()?.phase.name !== 'saveFailed') store.replaceAttempt(null);
+  }
+
   function selectCandidate(candidate: AttemptCandidate): void {
     const attempt = store.getAttempt();
     if (attempt && store.dispatchEvent(attempt.id, { type: 'candidateSelected', candidate })) {
@@ -45,8 +56,9 @@ export function createAttemptController(
   return {
     getAttempt: store.getAttempt,
     subscribe: store.subscribe,
-    startAttempt: (attempt: CaptureAttempt) => store.replaceAttempt(attempt),
+    startAttempt,
     discardAttempt: () => store.replaceAttempt(null),
+    discardAttemptUnlessCaught,
     leaveAttempt,
     selectCandidate,
     translateCandidates,

@@ -12,6 +12,7 @@ import { toWriteFailure } from '@/lib/storage/writeFailure';
 import { rejectAfterTimeout } from '@/lib/utilities/timers';
 
 export const PHOTO_TIMEOUT_MS = 10_000;
+export const RECOGNITION_TIMEOUT_MS = 30_000;
 
 export type PhotoFailure = 'unrecognized' | 'cameraError' | 'modelError' | 'storageFull';
 
@@ -51,7 +52,10 @@ export async function photographObject(
     onPhotoTaken(temporaryStore.getUri(photoFileName));
 
     failure = 'modelError';
-    const recognition = await recognizePhoto(services.recognizer, photo);
+    const recognition = await rejectAfterTimeout(
+      recognizePhoto(services.recognizer, photo),
+      RECOGNITION_TIMEOUT_MS,
+    );
     if (!recognition) {
       trackEvent(services, { name: 'photo_unrecognized' });
       return { status: 'unrecognized' };

@@ -8,9 +8,7 @@ import { captureStrings } from '@/lib/i18n/strings/capture';
 /** The button appears where Throw was, so a player who is still tapping there would give up by accident. */
 const ENABLE_DELAY_MS = 1200;
 
-type Props = { isDisabled?: boolean };
-
-export function GiveUpButton({ isDisabled }: Props) {
+export function GiveUpButton() {
   const strings = useStrings(captureStrings);
   const { discardAttempt } = useAttemptController();
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
@@ -21,11 +19,6 @@ export function GiveUpButton({ isDisabled }: Props) {
   }, []);
 
   return (
-    <Button
-      label={strings.giveUp}
-      variant="onDark"
-      isDisabled={isDisabled || !hasDelayElapsed}
-      onPress={discardAttempt}
-    />
+    <Button label={strings.giveUp} variant="onDark" isDisabled={!hasDelayElapsed} onPress={discardAttempt} />
   );
 }

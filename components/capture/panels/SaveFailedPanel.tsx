@@ -1,4 +1,3 @@
-import { GiveUpButton } from '@/components/capture/panels/GiveUpButton';
 import { PanelLayout } from '@/components/capture/panels/PanelLayout';
 import { PanelMessage } from '@/components/capture/panels/PanelMessage';
 import { Button } from '@/components/ui/Button';
@@ -20,7 +19,6 @@ export function SaveFailedPanel({ phase }: Props) {
     >
       {!phase.isRetrying && <Notice icon="alert-circle" message={strings.failures[phase.failure.status]} />}
       <Button label={strings.saveAgain} isBusy={phase.isRetrying} onPress={retrySave} />
-      <GiveUpButton isDisabled={phase.isRetrying} />
     </PanelLayout>
   );
 }

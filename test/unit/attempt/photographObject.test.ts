@@ -1,5 +1,5 @@
 import { SMALL_JPEG } from '@/dev/fakes/images';
-import { PHOTO_TIMEOUT_MS, photographObject } from '@/lib/attempt/photographObject';
+import { PHOTO_TIMEOUT_MS, photographObject, RECOGNITION_TIMEOUT_MS } from '@/lib/attempt/photographObject';
 import { MUG_LABEL_ID } from '@/test/support/labelIds';
 import { createTestAppServices } from '@/test/support/services';
 import { photographAttempt, takeTestPhoto } from '@/test/unit/attempt/attemptSetup';
@@ -48,6 +48,17 @@ it('reports a camera error when the photo never arrives', async () => {
   await jest.advanceTimersByTimeAsync(PHOTO_TIMEOUT_MS);
 
   expect(await result).toEqual({ status: 'cameraError' });
+});
+
+it('reports a model error when the recognition times out', async () => {
+  const services = await createTestAppServices();
+  services.recognizer.behavior = 'neverFinishes';
+  jest.useFakeTimers();
+
+  const result = takeTestPhoto(services);
+  await jest.advanceTimersByTimeAsync(RECOGNITION_TIMEOUT_MS);
+
+  expect(await result).toEqual({ status: 'modelError' });
 });
 
 it('reports a model error when the confidence is NaN', async () => {
