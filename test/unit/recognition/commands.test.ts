@@ -3,9 +3,9 @@ import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { createPhoto, getSamplePath, PROJECT_DIRECTORY } from './fixtures';
-
 import { TEDDY_BEAR_LABEL_ID } from '@/test/support/labelIds';
+
+import { createPhoto, getSamplePath, PROJECT_DIRECTORY } from './fixtures';
 
 const ESPRESSO_LABEL_ID = 967;
 
