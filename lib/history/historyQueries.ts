@@ -21,12 +21,20 @@ type RecentCapture = { capture: Capture; entry: CollectionEntry };
 
 const prepareQueries = memoizeByDatabase((connection) => {
   const isOnDate = eq(captures.localDate, sql.placeholder('localDate'));
+  const newestDays = connection
+    .select()
+    .from(days)
+    .orderBy(desc(days.localDate))
+    .limit(sql.placeholder('limit'))
+    .as('newest_days');
   return {
+    // One row of comma-separated lists, because fetching a row per day takes longer than the query.
     days: connection
-      .select({ localDate: days.localDate, captureCount: days.captureCount })
-      .from(days)
-      .orderBy(desc(days.localDate))
-      .limit(sql.placeholder('limit'))
+      .select({
+        localDates: sql<string | null>`group_concat(${newestDays.localDate})`,
+        captureCounts: sql<string | null>`group_concat(${newestDays.captureCount})`,
+      })
+      .from(newestDays)
       .prepare(),
     newestCaptures: connection
       .select()
@@ -50,19 +58,19 @@ const prepareQueries = memoizeByDatabase((connection) => {
 
 /** Lays out the newest `dayLimit` days without reading a capture. Each visible row calls getHistoryCapture. */
 export function getHistoryItems(database: Database, dayLimit: number): HistoryItems {
-  // values() skips drizzle's row mapping, which takes longer than the query.
-  const dayRows = prepareQueries(database).days.values({ limit: dayLimit + 1 });
+  const row = prepareQueries(database).days.get({ limit: dayLimit + 1 });
+  const localDates = row?.localDates?.split(',') ?? [];
+  const captureCounts = row?.captureCounts?.split(',') ?? [];
   const items: HistoryItem[] = [];
   const headerIndexes: number[] = [];
 
-  for (const row of dayRows.slice(0, dayLimit)) {
-    const localDate = String(row[0]);
-    const captureCount = Number(row[1]);
+  localDates.slice(0, dayLimit).forEach((localDate, dayIndex) => {
+    const captureCount = Number(captureCounts[dayIndex]);
     headerIndexes.push(items.length);
     items.push({ type: 'day', localDate, captureCount });
     for (let index = 0; index < captureCount; index += 1) items.push({ type: 'capture', localDate, index });
-  }
-  return { items, headerIndexes, hasMore: dayRows.length > dayLimit };
+  });
+  return { items, headerIndexes, hasMore: localDates.length > dayLimit };
 }
 
 export const getHistoryCapture = createCaptureAtIndexQuery<string>(captures.localDate);
