@@ -26,22 +26,20 @@ it("reads coordinates without Android's settings dialog", async () => {
 
 it('returns only the city, subregion and region of an address', async () => {
   const address = { city: null, subregion: null, region: '인천광역시' };
-  jest
-    .mocked(Location.reverseGeocodeAsync)
-    .mockResolvedValue([
-      {
-        ...address,
-        street: '금곡로',
-        streetNumber: null,
-        district: null,
-        country: null,
-        isoCountryCode: null,
-        postalCode: null,
-        name: null,
-        timezone: null,
-        formattedAddress: null,
-      },
-    ]);
+  jest.mocked(Location.reverseGeocodeAsync).mockResolvedValue([
+    {
+      ...address,
+      street: '금곡로',
+      streetNumber: null,
+      district: null,
+      country: null,
+      isoCountryCode: null,
+      postalCode: null,
+      name: null,
+      timezone: null,
+      formattedAddress: null,
+    },
+  ]);
 
   expect(await location.reverseGeocode(COORDINATES)).toEqual(address);
 });
