@@ -32,7 +32,7 @@ export function RarityCounts({ byRarity }: Props) {
             aria-label={joinLabelParts(rarityNames[rarity], count)}
             style={styles.tile}
           >
-            <AppText variant={hasNames ? 'section' : 'bodyBold'} isCompact style={textStyle}>
+            <AppText variant={hasNames ? 'section' : 'captionBold'} isCompact style={textStyle}>
               {count}
             </AppText>
             {hasNames ? (
