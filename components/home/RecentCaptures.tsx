@@ -38,7 +38,7 @@ export function RecentCaptures() {
 
   function renderSlot(index: number) {
     const recent = recentCaptures[index];
-    if (!recent) return <View style={styles.emptySlot} />;
+    if (!recent) return !isLargeText && <View style={styles.emptySlot} />;
     const { id, labelId, imagePath, thumbPath, cutOutPath } = recent.capture;
     // The card shows this capture's image, not the entry's best one.
     return (
