@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { SMALL_JPEG } from '@/dev/fakes/images';
 import { seedCapture } from '@/test/support/captures';
@@ -70,4 +70,14 @@ it('uses Korean on a Korean phone', async () => {
   await renderApp({ services });
 
   expect(await screen.findByRole('button', { name: '탐험하기' })).toBeOnTheScreen();
+});
+
+it('follows a language change when the app returns to the foreground', async () => {
+  const services = await createTestServices();
+  await renderApp({ services });
+
+  services.system.languageCode = 'ko';
+  await act(async () => services.system.emitForeground());
+
+  expect(screen.getByRole('button', { name: '탐험하기' })).toBeOnTheScreen();
 });
