@@ -12,14 +12,14 @@ export type ShutterFailure = { reason: PhotoFailure; consecutiveCount: number };
 /** Takes one photo at a time, and opens the capture screen when it is recognised. */
 export function useShutter() {
   const services = useServices();
-  const { discardAttemptUnlessCaught, startAttempt } = useAttemptController();
+  const { discardAttemptUnlessSaveFailed, startAttempt } = useAttemptController();
   const cameraRef = useRef<CameraHandle>(null);
   const [frozenPhotoUri, setFrozenPhotoUri] = useState<string | null>(null);
   const [failure, setFailure] = useState<ShutterFailure | null>(null);
 
   const { run: pressShutter, isPending } = useExclusiveAction(async () => {
     if (cameraRef.current === null) return;
-    discardAttemptUnlessCaught();
+    discardAttemptUnlessSaveFailed();
     services.haptics.play('impact');
     const result = await photographObject(services, cameraRef.current, setFrozenPhotoUri);
 

@@ -25,7 +25,7 @@ export function createAttemptController(
   }
 
   /** Called at the shutter. An unsaved catch stays, because the disk may still be full. */
-  function discardAttemptUnlessCaught(): void {
+  function discardAttemptUnlessSaveFailed(): void {
     if (store.getAttempt()?.phase.name !== 'saveFailed') store.replaceAttempt(null);
   }
 
@@ -58,7 +58,7 @@ export function createAttemptController(
     subscribe: store.subscribe,
     startAttempt,
     discardAttempt: () => store.replaceAttempt(null),
-    discardAttemptUnlessCaught,
+    discardAttemptUnlessSaveFailed,
     leaveAttempt,
     selectCandidate,
     translateCandidates,

@@ -23,7 +23,7 @@ it('saves one row on request, without another draw', async () => {
   expect(readCaptureRows(services.database)).toHaveLength(1);
 });
 
-it.each(['leaveAttempt', 'discardAttemptUnlessCaught'] as const)('is kept by %s', async (actionName) => {
+it.each(['leaveAttempt', 'discardAttemptUnlessSaveFailed'] as const)('is kept by %s', async (actionName) => {
   const { controller, getPhase } = await catchWithFullDisk();
 
   controller[actionName]();
